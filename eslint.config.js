@@ -18,6 +18,8 @@ const ALLOWED_IMPORTS = {
 	navigation: ["screens", "components", "hooks", "context", "theme", "domain"],
 };
 
+const SHARED_DIRECTORIES = ["utils", "assets", "node_modules"];
+
 const DEVICE_LIBRARIES = [
 	"@sentry/react-native",
 	"expo-camera",
@@ -71,7 +73,7 @@ export default defineConfig([
 					zones: Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
 						target: `frontend/${directory}`,
 						from: "frontend",
-						except: [directory, "utils", "assets", "node_modules", ...allowedDirectories],
+						except: [...new Set([directory, ...SHARED_DIRECTORIES, ...allowedDirectories])],
 					})),
 				},
 			],
