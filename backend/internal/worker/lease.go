@@ -1,0 +1,126 @@
+package worker
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"runtime/debug"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+)
+
+const (
+	isRunnableSQL = `run_at <= now() AND (lease_expires_at IS NULL OR lease_expires_at <= now())`
+
+	firstRetryDelay = 5 * time.Second
+	maxRetryDelay   = 10 * time.Minute
+)
+
+// runJob leases a due job, runs its handler and stores the outcome. The attempt number is the
+// lease's fencing token: after a takeover, the previous holder's writes match no row.
+func (w *Worker) runJob(ctx context.Context, jobID uuid.UUID, kind string) error {
+	handler, isHandled := w.handlers[kind]
+	if !isHandled {
+		return nil
+	}
+	attempt := Attempt{JobID: jobID}
+	err := w.pool.QueryRow(ctx, `
+		UPDATE jobs SET attempts = attempts + 1, lease_expires_at = now() + $2::interval
+		WHERE id = $1 AND `+isRunnableSQL+`
+		RETURNING attempts, created_at, payload`,
+		jobID, w.leaseDuration).Scan(&attempt.Number, &attempt.CreatedAt, &attempt.payload)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("lease job %s: %w", jobID, err)
+	}
+
+	handlerCtx, cancelHandler := context.WithCancel(ctx)
+	renewalDone := make(chan struct{})
+	go func() {
+		defer close(renewalDone)
+		w.renewLease(handlerCtx, attempt)
+		cancelHandler()
+	}()
+	handlerErr := callHandler(handlerCtx, handler, attempt)
+	cancelHandler()
+	<-renewalDone
+
+	// The outcome is stored during shutdown too, so finished work is not repeated.
+	storeCtx, cancelStore := context.WithTimeout(context.WithoutCancel(ctx), w.leaseDuration)
+	defer cancelStore()
+	if err := w.storeOutcome(storeCtx, kind, attempt, handlerErr); err != nil {
+		return fmt.Errorf("store outcome of job %s: %w", jobID, err)
+	}
+	return nil
+}
+
+// renewLease returns when ctx is cancelled, or before another instance can take the job over.
+func (w *Worker) renewLease(ctx context.Context, attempt Attempt) {
+	interval := w.leaseDuration / 5
+	ticker := time.NewTicker(interval)
+	defer ticker.Stop()
+	renewedAt := time.Now()
+	for time.Since(renewedAt) < w.leaseDuration/2 {
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticker.C:
+		}
+		startedAt := time.Now()
+		// Cancelling a query closes its connection, so the end of the handler does not cancel it.
+		queryCtx, cancelQuery := context.WithTimeout(context.WithoutCancel(ctx), interval)
+		result, err := w.pool.Exec(queryCtx,
+			`UPDATE jobs SET lease_expires_at = now() + $3::interval WHERE id = $1 AND attempts = $2`,
+			attempt.JobID, attempt.Number, w.leaseDuration)
+		cancelQuery()
+		if err != nil {
+			continue
+		}
+		if result.RowsAffected() == 0 {
+			return
+		}
+		renewedAt = startedAt
+	}
+}
+
+func callHandler(ctx context.Context, handler Handler, attempt Attempt) (err error) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("handler panicked: %v\n%s", recovered, debug.Stack())
+		}
+	}()
+	return handler(ctx, attempt)
+}
+
+func (w *Worker) storeOutcome(ctx context.Context, kind string, attempt Attempt, handlerErr error) error {
+	logger := w.logger.With("kind", kind, "jobId", attempt.JobID, "attempt", attempt.Number)
+	discard, isDiscarded := errors.AsType[*discardError](handlerErr)
+	if isDiscarded {
+		logger.Error("job discarded", "error", discard.cause)
+	}
+	if handlerErr == nil || isDiscarded {
+		_, err := w.pool.Exec(ctx, `DELETE FROM jobs WHERE id = $1 AND attempts = $2`, attempt.JobID, attempt.Number)
+		return err
+	}
+
+	delay, cause := getRetryDelay(attempt.Number), handlerErr
+	if retry, hasDelay := errors.AsType[*retryError](handlerErr); hasDelay {
+		delay, cause = retry.delay, retry.cause
+	}
+	if cause != nil {
+		logger.Warn("job failed", "retryDelay", delay, "error", cause)
+	}
+	_, err := w.pool.Exec(ctx,
+		`UPDATE jobs SET run_at = now() + $3::interval, lease_expires_at = NULL WHERE id = $1 AND attempts = $2`,
+		attempt.JobID, attempt.Number, delay)
+	return err
+}
+
+func getRetryDelay(attemptNumber int) time.Duration {
+	const maxExponent = 16 // Keeps the shift far from overflow.
+	return min(firstRetryDelay<<min(attemptNumber-1, maxExponent), maxRetryDelay)
+}
