@@ -1,0 +1,21 @@
+import Svg from "react-native-svg";
+import { fitImage } from "../../domain/drawing/viewport.js";
+import { VehicleShape } from "./VehicleShape.js";
+import { VEHICLE_VIEWS } from "./vehicleViews.js";
+
+const LINE_WIDTH = 1.6;
+
+/** A line drawing of one side of a vehicle, as large as fits `width` by `height` points. */
+export function VehicleIllustration({ side, width, height, color, fills }) {
+	const view = VEHICLE_VIEWS[side];
+	const { scale } = fitImage(view, { width, height });
+	return (
+		<Svg
+			width={width}
+			height={height}
+			viewBox={`${-view.width / 2} ${-view.height / 2} ${view.width} ${view.height}`}
+		>
+			<VehicleShape view={side} color={color} fills={fills} strokeWidth={LINE_WIDTH / scale} />
+		</Svg>
+	);
+}
