@@ -1,0 +1,54 @@
+import { createEmitter } from "./emitter.js";
+import { createPermission } from "./permission.js";
+
+export function createGps(hardware, clock) {
+	const { switches } = hardware;
+	const positions = createEmitter();
+	let isTracking = false;
+
+	function isPermitted() {
+		return switches.permissions.location === "granted";
+	}
+
+	function assertPermitted() {
+		if (!isPermitted()) {
+			throw new Error(`Location permission is "${switches.permissions.location}"`);
+		}
+	}
+
+	function readPosition() {
+		return isPermitted() && !switches.isGpsSilent
+			? { ...switches.position, at: new Date(clock.now()).toISOString() }
+			: null;
+	}
+
+	function reportPosition() {
+		const position = readPosition();
+		if (isTracking && position) {
+			positions.emit(position);
+		}
+	}
+
+	return {
+		reportPosition,
+		isTracking: () => isTracking,
+		countListeners: positions.countListeners,
+		location: {
+			...createPermission(hardware, "location"),
+			getLastKnown: async () => readPosition(),
+			async getCurrent() {
+				assertPermitted();
+				return readPosition() ?? new Promise(() => {});
+			},
+			async startTracking() {
+				assertPermitted();
+				isTracking = true;
+				reportPosition();
+			},
+			async stopTracking() {
+				isTracking = false;
+			},
+			subscribe: positions.subscribe,
+		},
+	};
+}

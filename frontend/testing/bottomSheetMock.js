@@ -1,0 +1,33 @@
+import { useImperativeHandle, useRef, useState } from "react";
+
+/** The published mock renders a modal's content even while it is dismissed; this one does not. */
+export function BottomSheetModal({ ref, children, footerComponent: Footer, onDismiss }) {
+	const [isPresented, setIsPresented] = useState(false);
+	const isPresentedRef = useRef(false);
+
+	function present() {
+		isPresentedRef.current = true;
+		setIsPresented(true);
+	}
+
+	function dismiss() {
+		if (isPresentedRef.current) {
+			isPresentedRef.current = false;
+			setIsPresented(false);
+			onDismiss?.();
+		}
+	}
+
+	useImperativeHandle(ref, () => ({ present, dismiss, close: dismiss, forceClose: dismiss }));
+
+	return isPresented ? (
+		<>
+			{children}
+			{Footer && <Footer />}
+		</>
+	) : null;
+}
+
+export function BottomSheetFooter({ children }) {
+	return children;
+}
