@@ -1,0 +1,130 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useCallback, useEffect, useRef } from "react";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTheme } from "../context/ThemeContext.js";
+import { RADIUS, SPACING } from "../theme/tokens.js";
+import { IconTile } from "./IconTile.js";
+import { Text } from "./Text.js";
+
+const ANIMATION_CONFIG = { duration: 240 };
+
+/**
+ * A bottom sheet as tall as its content. `onClose` is called when the user dismisses it, and must
+ * set `isOpen` to false. The children mount on each opening, in a portal: they see the app's
+ * providers but not the navigator or the screen's contexts. State that an input edits belongs in a
+ * child, since props cross the portal one render late.
+ */
+export function Sheet({ isOpen, ...sheetProps }) {
+	return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+// Unmounting the modal slides it out with its last content, so callers can clear their data at once.
+function OpenSheet({ onClose, title, subtitle, icon, tone, isDismissible = true, children }) {
+	const { colors } = useTheme();
+	const insets = useSafeAreaInsets();
+	const modalRef = useRef(null);
+	const unmountedModalRef = useRef(null);
+	const requestClose = isDismissible ? onClose : undefined;
+
+	useEffect(() => {
+		const modal = modalRef.current;
+		unmountedModalRef.current = null;
+		Keyboard.dismiss();
+		modal.present();
+		return () => {
+			unmountedModalRef.current = modal;
+			Keyboard.dismiss();
+		};
+	}, []);
+
+	useEffect(() => {
+		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+			requestClose?.();
+			return true;
+		});
+		return () => subscription.remove();
+	}, [requestClose]);
+
+	// A modal unmounted before its opening animation starts would otherwise stay on screen.
+	function handleChange(index) {
+		if (index >= 0) {
+			unmountedModalRef.current?.dismiss();
+		}
+	}
+
+	function handleDismiss() {
+		if (!unmountedModalRef.current) {
+			onClose?.();
+		}
+	}
+
+	const renderBackdrop = useCallback(
+		(backdropProps) => (
+			<BottomSheetBackdrop
+				{...backdropProps}
+				appearsOnIndex={0}
+				disappearsOnIndex={-1}
+				opacity={0.6}
+				pressBehavior={isDismissible ? "close" : "none"}
+				accessible={isDismissible}
+				accessibilityLabel="Close"
+				accessibilityHint="Closes this panel"
+				style={[backdropProps.style, { backgroundColor: colors.backdrop }]}
+			/>
+		),
+		[colors, isDismissible],
+	);
+
+	return (
+		<BottomSheetModal
+			ref={modalRef}
+			accessible={false}
+			stackBehavior="push"
+			topInset={insets.top + SPACING.md}
+			animationConfigs={ANIMATION_CONFIG}
+			enablePanDownToClose={isDismissible}
+			enableBlurKeyboardOnGesture
+			keyboardBlurBehavior="restore"
+			backdropComponent={renderBackdrop}
+			backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
+			handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
+			onChange={handleChange}
+			onDismiss={handleDismiss}
+		>
+			<BottomSheetScrollView keyboardShouldPersistTaps="handled">
+				<View
+					role="dialog"
+					aria-modal
+					aria-label={title}
+					onAccessibilityEscape={requestClose}
+					style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+				>
+					<View style={styles.header}>
+						{icon && <IconTile icon={icon} tone={tone} size={44} />}
+						<View style={styles.titles}>
+							<Text variant="title" role="heading">
+								{title}
+							</Text>
+							{subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+						</View>
+					</View>
+					{children}
+				</View>
+			</BottomSheetScrollView>
+		</BottomSheetModal>
+	);
+}
+
+const styles = StyleSheet.create({
+	background: {
+		borderTopLeftRadius: RADIUS.sheet,
+		borderTopRightRadius: RADIUS.sheet,
+		borderBottomLeftRadius: 0,
+		borderBottomRightRadius: 0,
+	},
+	handle: { width: 40, height: 5 },
+	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+	header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+	titles: { flex: 1 },
+});
