@@ -1,0 +1,60 @@
+package realtime
+
+import (
+	"encoding/json"
+	"time"
+
+	"github.com/google/uuid"
+
+	"layby/internal/geo"
+)
+
+// React Native cannot observe protocol-level pongs, so the phone's heartbeat is a JSON message.
+var pongMessage = []byte(`{"type":"pong"}`)
+
+// Position is where a phone was at a time of its own clock.
+type Position struct {
+	geo.Coordinates
+	At time.Time `json:"at"`
+}
+
+type serverMessage struct {
+	Type EventType `json:"type"`
+	Data struct {
+		MissionID uuid.UUID `json:"missionId"`
+	} `json:"data"`
+}
+
+type clientMessage struct {
+	Type string `json:"type"`
+	Data struct {
+		Lat *float64  `json:"lat"`
+		Lng *float64  `json:"lng"`
+		At  time.Time `json:"at"`
+	} `json:"data"`
+}
+
+// parseClientMessage returns the zero message for invalid input. An unknown or malformed message
+// is ignored and keeps the socket open, so a newer app works with an older server.
+func parseClientMessage(payload []byte) clientMessage {
+	var message clientMessage
+	if err := json.Unmarshal(payload, &message); err != nil {
+		return clientMessage{}
+	}
+	return message
+}
+
+// getPosition returns nil unless the message is a location or mission event with valid coordinates.
+func (m clientMessage) getPosition() *Position {
+	if m.Type != "location" && m.Type != "mission:event" {
+		return nil
+	}
+	if m.Data.Lat == nil || m.Data.Lng == nil || m.Data.At.IsZero() {
+		return nil
+	}
+	coordinates := geo.Coordinates{Lat: *m.Data.Lat, Lng: *m.Data.Lng}
+	if !coordinates.IsValid() {
+		return nil
+	}
+	return &Position{Coordinates: coordinates, At: m.Data.At}
+}
