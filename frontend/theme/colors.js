@@ -61,23 +61,6 @@ export const DARK_THEME = {
 	},
 };
 
-/** Drawings end up in PDFs, so inks and paper are the same in both themes. */
-export const INK_COLORS = [
-	{ label: "Red", color: "#E5281B" },
-	{ label: "Yellow", color: "#FFC400" },
-	{ label: "Green", color: "#0E9F5B" },
-	{ label: "Blue", color: "#1663F0" },
-	{ label: "Black", color: "#1B1916" },
-	{ label: "White", color: "#FFFFFF" },
-];
-
-export const PAPER_COLORS = {
-	background: "#FFFFFF",
-	ink: "#1B1916",
-	outline: "#655B52",
-	guide: "#C9C2B8",
-};
-
 /** For controls over the camera or a photo, in both themes. */
 export const OVERLAY_COLORS = {
 	background: "#000000",
