@@ -1,3 +1,6 @@
+import { joinDetails } from "../utils/text.js";
+import { LIMITS } from "./limits.js";
+
 /** The value of an odometer or fuel gauge that cannot be read, as with a flat battery. */
 export const UNREADABLE = "unreadable";
 
@@ -20,8 +23,8 @@ export const STEP_FIELDS = {
 		{ name: "isFixed", label: "Vehicle fixed", control: "yesNo", isRequired: true },
 	],
 	tow: [
-		{ name: "pickupOdometer", label: "Odometer", control: "odometer", isRequired: true },
-		{ name: "fuelLevel", label: "Fuel level", control: "fuelGauge", isRequired: true },
+		{ name: "pickupOdometer", label: "Odometer", control: "odometer", isRequired: true, isPickupCondition: true },
+		{ name: "fuelLevel", label: "Fuel level", control: "fuelGauge", isRequired: true, isPickupCondition: true },
 		{
 			name: "loadingChecklist",
 			label: "Loading checklist",
@@ -51,4 +54,39 @@ export function getMissingStepFields({ type, typeData }) {
 	return STEP_FIELDS[type].filter(
 		(field) => field.isRequired && !isAnswered(field, typeData[field.name]),
 	);
+}
+
+export function countAnsweredItems(checklist) {
+	return CHECKLIST_ITEMS.filter((item) => checklist?.[item.name] != null).length;
+}
+
+const FUEL_LEVEL_NAMES = { 0: "Empty", 2: "A quarter", 4: "Half", 6: "Three quarters", 8: "Full" };
+
+/** Returns "5/8", or "4/8 · Half" for a level that has a name. */
+export function formatFuelLevel(level) {
+	return joinDetails(`${level}/${LIMITS.fuelLevel}`, FUEL_LEVEL_NAMES[level]);
+}
+
+/** Returns a field's answer as one text, or null when there is none. */
+export function formatStepValue(field, value, distanceUnit) {
+	if (value == null) {
+		return null;
+	}
+	if (value === UNREADABLE && ["odometer", "fuelGauge"].includes(field.control)) {
+		return "Unreadable";
+	}
+	switch (field.control) {
+		case "odometer":
+			return `${value.toLocaleString()} ${distanceUnit}`;
+		case "fuelGauge":
+			return formatFuelLevel(value);
+		case "yesNo":
+			return value ? "Yes" : "No";
+		case "checklist":
+			return `${countAnsweredItems(value)} of ${CHECKLIST_ITEMS.length}`;
+		case "parts":
+			return value.map((part) => `${part.quantity} × ${part.name}`).join(", ") || null;
+		default:
+			return value.trim() || null;
+	}
 }
