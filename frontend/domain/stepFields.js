@@ -23,8 +23,20 @@ export const STEP_FIELDS = {
 		{ name: "isFixed", label: "Vehicle fixed", control: "yesNo", isRequired: true },
 	],
 	tow: [
-		{ name: "pickupOdometer", label: "Odometer", control: "odometer", isRequired: true, isPickupCondition: true },
-		{ name: "fuelLevel", label: "Fuel level", control: "fuelGauge", isRequired: true, isPickupCondition: true },
+		{
+			name: "pickupOdometer",
+			label: "Odometer",
+			control: "odometer",
+			isRequired: true,
+			isPickupCondition: true,
+		},
+		{
+			name: "fuelLevel",
+			label: "Fuel level",
+			control: "fuelGauge",
+			isRequired: true,
+			isPickupCondition: true,
+		},
 		{
 			name: "loadingChecklist",
 			label: "Loading checklist",

@@ -1,4 +1,4 @@
-import { getHaloColor } from "../domain/annotations.js";
+import { HALO_RATIO, isLightColor } from "../domain/drawing/label.js";
 import { MEDIA_CATEGORY_LABELS } from "../domain/labels.js";
 import { joinDetails } from "../utils/text.js";
 import { html } from "./html.js";
@@ -15,8 +15,9 @@ function renderAnnotation({ tool, color, size, path, text, x, y }) {
 	if (tool !== "text") {
 		return html`<path d="${path}" stroke="${color}" stroke-width="${size}" fill="none" />`;
 	}
+	const haloColor = isLightColor(color) ? "#1B1916" : "#FFFFFF";
 	// prettier-ignore
-	return html`<text x="${x}" y="${y}" font-size="${size}" font-weight="700" fill="${color}" stroke="${getHaloColor(color)}" stroke-width="${size / 6}" paint-order="stroke">${text}</text>`;
+	return html`<text x="${x}" y="${y}" font-size="${size}" font-weight="700" fill="${color}" stroke="${haloColor}" stroke-width="${size * HALO_RATIO}" paint-order="stroke">${text}</text>`;
 }
 
 /** The inner `svg` clips the shapes to the photo, as the editor does. */
@@ -33,8 +34,9 @@ export function renderFrame(media, images, aspectRatio) {
 	const image = images[media.id];
 	const hasOverlay = media.kind === "photo" && media.annotations.length > 0;
 	const content = image
-		? html`<img src="${image}" alt="${MEDIA_CATEGORY_LABELS[media.category]}" />${hasOverlay &&
-				renderOverlay(media)}`
+		? html`<img src="${image}" alt="${MEDIA_CATEGORY_LABELS[media.category]}" />${
+					hasOverlay && renderOverlay(media)
+				}`
 		: renderLine("Picture not on the phone that issued this document", "absent muted");
 	return html`<div
 		class="frame ${media.kind === "sketch" && "drawing"}"

@@ -8,7 +8,9 @@ import { renderFrame } from "./figures.js";
 import { html } from "./html.js";
 import { formatInstant, renderBadge, renderCards, renderLine, renderSection } from "./layout.js";
 
-const SIGNATURE_ASPECT_RATIO = 2.4;
+const SIGNATURE_ASPECT_RATIO = 2;
+// The timeline of a mission without transfers or problems stays on one page.
+const UNBROKEN_EVENT_COUNT = 8;
 
 function renderEvent(event, mission) {
 	const { title, detail, tone } = describeEvent(event, mission);
@@ -24,10 +26,10 @@ function renderEvent(event, mission) {
 }
 
 export function renderTimeline(mission) {
-	const [firstRow, ...otherRows] = mission.events.map((event) => renderEvent(event, mission));
+	const rows = mission.events.map((event) => renderEvent(event, mission));
 	return renderSection("Timeline", [
-		firstRow && html`<div class="block">${firstRow}</div>`,
-		...otherRows,
+		rows.length > 0 && html`<div class="block">${rows.slice(0, UNBROKEN_EVENT_COUNT)}</div>`,
+		...rows.slice(UNBROKEN_EVENT_COUNT),
 	]);
 }
 
@@ -47,11 +49,13 @@ function renderPayment(payment, mission, company, images) {
 					),
 					"small muted",
 				)}
-				${signature &&
-				renderLine(
-					`Signed by ${signature.signerName}, ${formatInstant(signature.createdAt)}`,
-					"small muted",
-				)}
+				${
+					signature &&
+					renderLine(
+						`Signed by ${signature.signerName}, ${formatInstant(signature.createdAt)}`,
+						"small muted",
+					)
+				}
 				${isVoided && renderLine(payment.voidReason && `Voided: ${payment.voidReason}`, "small")}
 			</div>
 			<div class="signed">
@@ -81,7 +85,9 @@ export function renderSignatures(mission, images) {
 		return {
 			label: SIGNER_LABELS[signer],
 			content: signature
-				? html`<div class="signature">${renderFrame(signature, images, SIGNATURE_ASPECT_RATIO)}</div>
+				? html`<div class="signature">
+							${renderFrame(signature, images, SIGNATURE_ASPECT_RATIO)}
+						</div>
 						${renderLine(signature.signerName, "strong")}
 						${renderLine(formatInstant(signature.createdAt), "small muted")}`
 				: renderLine("Not signed", "muted"),

@@ -4,16 +4,20 @@ import { html } from "./html.js";
 const MAX_UNBROKEN_LENGTH = 700;
 const MAX_UNBROKEN_LINE_COUNT = 8;
 
-/** The formatter is created on each call because the phone's zone can change while the app runs. */
+// No formatter is cached, because the phone's zone can change while the app runs.
+const DATE_OPTIONS = { day: "numeric", month: "short", year: "numeric" };
+const TIME_OPTIONS = { hour: "2-digit", minute: "2-digit", timeZoneName: "short" };
+
+export function formatDate(instant) {
+	return new Date(instant).toLocaleDateString(undefined, DATE_OPTIONS);
+}
+
+export function formatZonedTime(instant) {
+	return new Date(instant).toLocaleTimeString(undefined, TIME_OPTIONS);
+}
+
 export function formatInstant(instant) {
-	return new Date(instant).toLocaleString(undefined, {
-		day: "numeric",
-		month: "short",
-		year: "numeric",
-		hour: "2-digit",
-		minute: "2-digit",
-		timeZoneName: "short",
-	});
+	return `${formatDate(instant)}, ${formatZonedTime(instant)}`;
 }
 
 /** Renders nothing without blocks. The heading stays on the page of the first block. */
@@ -41,7 +45,9 @@ export function renderCards(cards) {
 					${content}
 				</div>`,
 	);
-	return cards.length > 0 && html`<div class="keep block"><div class="columns">${cells}</div></div>`;
+	return (
+		cards.length > 0 && html`<div class="keep block"><div class="columns">${cells}</div></div>`
+	);
 }
 
 export function renderLine(text, className = "") {

@@ -8,7 +8,20 @@ import {
 import { findStatusEvent } from "../domain/status.js";
 import { joinDetails } from "../utils/text.js";
 import { html } from "./html.js";
-import { formatInstant, renderCards, renderLine, renderParagraph } from "./layout.js";
+import {
+	formatDate,
+	formatInstant,
+	formatZonedTime,
+	renderCards,
+	renderLine,
+	renderParagraph,
+} from "./layout.js";
+
+const SOURCE_NOTES = {
+	platform: "Sent by the platform",
+	phone: "Requested by phone",
+	road: "Requested on the road",
+};
 
 export function renderLetterhead(mission, { name, contact }) {
 	return html`<header class="keep letterhead">
@@ -40,10 +53,10 @@ export function renderSummary(kind, mission) {
 	const arrival = findStatusEvent(mission, "on_site");
 	const finish = kind === "report" ? findStatusEvent(mission, "finished") : null;
 	const facts = [
-		["Service", TYPE_LABELS[mission.type].label],
+		["Service", TYPE_LABELS[mission.type].label, SOURCE_NOTES[mission.source]],
 		["Technician", (finish ?? arrival)?.userName ?? mission.assigneeName],
-		["Arrived", arrival && formatInstant(arrival.at)],
-		["Finished", finish && formatInstant(finish.at)],
+		["Arrived", arrival && formatZonedTime(arrival.at), arrival && formatDate(arrival.at)],
+		["Finished", finish && formatZonedTime(finish.at), finish && formatDate(finish.at)],
 	].filter(([, value]) => value);
 	const sentence =
 		kind === "report"
@@ -56,10 +69,10 @@ export function renderSummary(kind, mission) {
 		</div>
 		<div class="columns facts">
 			${facts.map(
-				([label, value]) =>
+				([label, value, note]) =>
 					html`<div>
 						<div class="label">${label}</div>
-						${renderLine(value, "strong")}
+						${renderLine(value, "lead")} ${renderLine(note, "small")}
 					</div>`,
 			)}
 		</div>
@@ -70,7 +83,11 @@ export function renderParties({ member, vehicle }) {
 	return renderCards([
 		{
 			label: "Member",
-			content: [renderLine(member.name, "lead"), renderLine(member.phone), renderLine(member.email)],
+			content: [
+				renderLine(member.name, "lead"),
+				renderLine(member.phone),
+				renderLine(member.email),
+			],
 		},
 		{
 			label: "Vehicle",

@@ -42,7 +42,7 @@ function renderReportSections(mission, company, images) {
 }
 
 /**
- * Returns the pickup record or the report as one self-contained A4 page of HTML. `images` maps
+ * Returns the pickup record or the report as self-contained HTML for A4. `images` maps
  * the ID of each item of `getDocumentMedia` to a data URI; an item without one is shown as absent.
  */
 export function renderDocumentHtml({ kind, mission, company, images, generatedAt }) {

@@ -12,7 +12,7 @@ import {
 } from "./layout.js";
 
 const NOT_RECORDED = "Not recorded";
-const CARD_CONTROLS = ["line", "odometer", "fuelGauge", "yesNo"];
+const CARD_CONTROLS = ["line", "odometer", "fuelGauge"];
 
 const CHECKLIST_BADGES = {
 	done: { label: "Done", tone: "success" },
@@ -76,6 +76,14 @@ function renderWideField(field, value) {
 	switch (field.control) {
 		case "checklist":
 			return renderChecklist(field, value);
+		case "yesNo":
+			return renderRow(
+				renderLine(field.label, "strong"),
+				renderBadge({
+					label: formatStepValue(field, value) ?? NOT_RECORDED,
+					tone: value ? "success" : "warning",
+				}),
+			);
 		case "parts":
 			return renderParts(field, value);
 		default:

@@ -15,16 +15,28 @@ export function renderStyles(reference) {
 			margin: 14mm 14mm 16mm;
 			@bottom-left {
 				content: ${toCssString(reference.slice(0, MAX_FOOTER_REFERENCE_LENGTH))};
-				font: 10px -apple-system, Roboto, Arial, sans-serif;
+				font:
+					10px -apple-system,
+					Roboto,
+					Arial,
+					sans-serif;
 				color: #655b52;
 			}
 			@bottom-right {
 				content: "Page " counter(page) " of " counter(pages);
-				font: 10px -apple-system, Roboto, Arial, sans-serif;
+				font:
+					10px -apple-system,
+					Roboto,
+					Arial,
+					sans-serif;
 				color: #655b52;
 			}
 		}
-		* { box-sizing: border-box; margin: 0; padding: 0; }
+		* {
+			box-sizing: border-box;
+			margin: 0;
+			padding: 0;
+		}
 		html {
 			color-scheme: only light;
 			-webkit-print-color-adjust: exact;
@@ -32,17 +44,35 @@ export function renderStyles(reference) {
 			-webkit-text-size-adjust: 100%;
 		}
 		body {
-			font: 13px/1.45 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
+			font:
+				13px/1.45 -apple-system,
+				Roboto,
+				"Helvetica Neue",
+				Arial,
+				sans-serif;
 			color: #1b1916;
 			background: #ffffff;
 			overflow-wrap: anywhere;
 			word-break: break-word;
 		}
-		.keep { page-break-inside: avoid; break-inside: avoid; }
-		.muted { color: #655b52; }
-		.small { font-size: 11.5px; }
-		.strong { font-weight: 700; }
-		.lead { font-size: 15px; font-weight: 700; line-height: 1.3; }
+		.keep {
+			page-break-inside: avoid;
+			break-inside: avoid;
+		}
+		.muted {
+			color: #655b52;
+		}
+		.small {
+			font-size: 11.5px;
+		}
+		.strong {
+			font-weight: 700;
+		}
+		.lead {
+			font-size: 15px;
+			font-weight: 700;
+			line-height: 1.3;
+		}
 		.label {
 			margin-bottom: 3px;
 			font-size: 10px;
@@ -51,25 +81,80 @@ export function renderStyles(reference) {
 			text-transform: uppercase;
 			color: #655b52;
 		}
-		.columns { display: table; width: 100%; table-layout: fixed; }
-		.columns > * { display: table-cell; vertical-align: top; }
-		.columns > .gutter { width: 12px; }
-		.end { text-align: right; }
-		.block { margin-top: 12px; }
-		.card { padding: 12px 14px; border: 1px solid #e2ddd6; border-radius: 12px; }
-		.notice { padding: 12px 14px; border-radius: 12px; background: #f7f4ef; }
-		.paragraph { white-space: pre-wrap; orphans: 3; widows: 3; }
+		.columns {
+			display: table;
+			width: 100%;
+			table-layout: fixed;
+		}
+		.columns > * {
+			display: table-cell;
+			vertical-align: top;
+		}
+		.columns > .gutter {
+			width: 12px;
+		}
+		.end {
+			text-align: right;
+		}
+		.block {
+			margin-top: 12px;
+		}
+		.card {
+			padding: 12px 14px;
+			border: 1px solid #e2ddd6;
+			border-radius: 12px;
+		}
+		.notice {
+			padding: 12px 14px;
+			border-radius: 12px;
+			background: #f7f4ef;
+		}
+		.paragraph {
+			white-space: pre-wrap;
+			orphans: 3;
+			widows: 3;
+		}
 
-		.letterhead { padding-bottom: 14px; }
-		.letterhead .end { width: 32%; }
-		.company { font-size: 19px; font-weight: 800; line-height: 1.25; }
-		.summary { overflow: hidden; border-radius: 16px; background: #e9f0ff; }
-		.headline { padding: 20px 20px 18px; color: #ffffff; background: #1663f0; }
-		h1 { font-size: 27px; font-weight: 800; line-height: 1.15; letter-spacing: -0.01em; }
-		.headline p { margin-top: 6px; font-size: 14px; }
-		.facts > * { padding: 12px 0 12px 20px; }
-		.facts > :last-child { padding-right: 20px; }
-		.facts .label { color: #1257d6; }
+		.letterhead {
+			padding-bottom: 14px;
+		}
+		.letterhead .end {
+			width: 32%;
+		}
+		.company {
+			font-size: 19px;
+			font-weight: 800;
+			line-height: 1.25;
+		}
+		.summary {
+			overflow: hidden;
+			border-radius: 16px;
+			background: #e9f0ff;
+		}
+		.headline {
+			padding: 20px 20px 18px;
+			color: #ffffff;
+			background: #1663f0;
+		}
+		h1 {
+			font-size: 27px;
+			font-weight: 800;
+			line-height: 1.15;
+			letter-spacing: -0.01em;
+		}
+		.headline p {
+			margin-top: 6px;
+			font-size: 14px;
+		}
+		.facts > * {
+			padding: 12px 0 12px 20px;
+		}
+		.facts > :last-child {
+			padding-right: 20px;
+		}
+		.facts .label {
+			color: #1257d6;
+		}
 		.plate {
 			display: inline-block;
 			max-width: 100%;
@@ -82,40 +167,156 @@ export function renderStyles(reference) {
 			letter-spacing: 0.06em;
 		}
 
-		section { margin-top: 22px; }
-		h2 { padding-bottom: 6px; border-bottom: 2px solid #1b1916; font-size: 16px; font-weight: 800; }
-		h2, .label { page-break-after: avoid; break-after: avoid; }
-		h2 .muted { margin-left: 8px; font-size: 12px; font-weight: 400; }
-		.row { padding: 7px 0; border-bottom: 1px solid #e2ddd6; }
-		.narrow { width: 26%; }
-		.badge { padding: 2px 8px; border-radius: 8px; font-size: 11.5px; font-weight: 700; white-space: nowrap; }
-		.info { color: #1257d6; background: #e9f0ff; }
-		.success { color: #0a7050; background: #e5f3ee; }
-		.warning { color: #8f5600; background: #fbf0dc; }
-		.danger { color: #bf261c; background: #fdecea; }
-		.neutral { color: #655b52; background: #f0ede7; }
+		section {
+			margin-top: 22px;
+		}
+		h2 {
+			padding-bottom: 6px;
+			border-bottom: 2px solid #1b1916;
+			font-size: 16px;
+			font-weight: 800;
+		}
+		h2,
+		.label {
+			page-break-after: avoid;
+			break-after: avoid;
+		}
+		h2 .muted {
+			margin-left: 8px;
+			font-size: 12px;
+			font-weight: 400;
+		}
+		.row {
+			padding: 7px 0;
+			border-bottom: 1px solid #e2ddd6;
+		}
+		.narrow {
+			width: 26%;
+		}
+		.badge {
+			padding: 2px 8px;
+			border-radius: 8px;
+			font-size: 11.5px;
+			font-weight: 700;
+			white-space: nowrap;
+		}
+		.info {
+			color: #1257d6;
+			background: #e9f0ff;
+		}
+		.success {
+			color: #0a7050;
+			background: #e5f3ee;
+		}
+		.warning {
+			color: #8f5600;
+			background: #fbf0dc;
+		}
+		.danger {
+			color: #bf261c;
+			background: #fdecea;
+		}
+		.neutral {
+			color: #655b52;
+			background: #f0ede7;
+		}
 
-		.gauge { margin-top: 5px; font-size: 0; }
-		.gauge i { display: inline-block; width: 11.5%; height: 9px; margin-right: 1%; border-radius: 3px; background: #e2ddd6; }
-		.gauge .filled { background: #1663f0; }
+		.gauge {
+			margin-top: 5px;
+			font-size: 0;
+		}
+		.gauge i {
+			display: inline-block;
+			width: 11.5%;
+			height: 9px;
+			margin-right: 1%;
+			border-radius: 3px;
+			background: #e2ddd6;
+		}
+		.gauge .filled {
+			background: #1663f0;
+		}
 
-		.event time { width: 190px; padding: 5px 18px 5px 0; color: #655b52; }
-		.event .description { position: relative; padding: 5px 0 5px 18px; border-left: 2px solid #e2ddd6; }
-		.dot { position: absolute; top: 9px; left: -6px; width: 10px; height: 10px; border-radius: 5px; background: currentColor; }
+		.event time {
+			width: 190px;
+			padding: 5px 18px 5px 0;
+			color: #655b52;
+		}
+		.event .description {
+			position: relative;
+			padding: 5px 0 5px 18px;
+			border-left: 2px solid #e2ddd6;
+		}
+		.dot {
+			position: absolute;
+			top: 9px;
+			left: -6px;
+			width: 10px;
+			height: 10px;
+			border-radius: 5px;
+			background: currentColor;
+		}
 
-		.figures { font-size: 0; }
-		figure { display: inline-block; font-size: 11.5px; vertical-align: top; }
-		figcaption { margin-top: 4px; }
-		.frame { position: relative; overflow: hidden; border-radius: 10px; background: #f7f4ef; }
-		.frame.drawing { border: 1px solid #e2ddd6; background: #ffffff; }
-		.frame > * { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
-		.frame img { object-fit: contain; }
-		.frame .absent { top: 50%; height: auto; padding: 0 10px; transform: translateY(-50%); font-size: 11.5px; text-align: center; }
-		.signature { padding-bottom: 8px; margin-bottom: 8px; border-bottom: 1px solid #8f867c; }
-		.signature .frame { background: none; }
-		.payment .signed { width: 24%; padding: 0 12px; }
-		.payment .end { width: 22%; }
-		.voided { text-decoration: line-through; color: #655b52; }
-		footer { margin-top: 22px; }
+		.figures {
+			font-size: 0;
+		}
+		figure {
+			display: inline-block;
+			font-size: 11.5px;
+			vertical-align: top;
+		}
+		figcaption {
+			margin-top: 4px;
+		}
+		.frame {
+			position: relative;
+			overflow: hidden;
+			border-radius: 10px;
+			background: #f7f4ef;
+		}
+		.frame.drawing {
+			border: 1px solid #e2ddd6;
+			background: #ffffff;
+		}
+		.frame > * {
+			position: absolute;
+			top: 0;
+			left: 0;
+			width: 100%;
+			height: 100%;
+		}
+		.frame img {
+			object-fit: contain;
+		}
+		.frame .absent {
+			top: 50%;
+			height: auto;
+			padding: 0 10px;
+			transform: translateY(-50%);
+			font-size: 11.5px;
+			text-align: center;
+		}
+		.signature {
+			padding-bottom: 8px;
+			margin-bottom: 8px;
+			border-bottom: 1px solid #8f867c;
+		}
+		.signature .frame {
+			background: none;
+		}
+		.payment .signed {
+			width: 21%;
+			padding: 0 12px;
+		}
+		.payment .end {
+			width: 22%;
+		}
+		.voided {
+			text-decoration: line-through;
+			color: #655b52;
+		}
+		footer {
+			margin-top: 22px;
+		}
 	</style>`;
 }
