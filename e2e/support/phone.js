@@ -1,0 +1,55 @@
+import { expect } from "@playwright/test";
+
+/** Returns the methods and records of `window.laybyDevice` as asynchronous functions. */
+function createDeviceClient(page) {
+	function callDevice(name, methodArguments) {
+		return page.evaluate(
+			([memberName, values]) => {
+				const member = window.laybyDevice[memberName];
+				return typeof member === "function" ? member(...values) : member;
+			},
+			[name, methodArguments],
+		);
+	}
+	return new Proxy(
+		{},
+		{
+			get:
+				(target, name) =>
+				(...values) =>
+					callDevice(name, values),
+		},
+	);
+}
+
+export async function signIn(page, { email, password }) {
+	await page.getByRole("textbox", { name: "E-mail", exact: true }).fill(email);
+	await page.getByLabel("Password", { exact: true }).fill(password);
+	await page.getByRole("button", { name: "Sign in", exact: true }).click();
+	await expect(page.getByRole("tab", { name: /In progress/ })).toBeVisible();
+}
+
+/** Opens a mission from the dashboard. `tab` is "To do", "In progress" or "Done". */
+export async function openMission(page, { reference }, tab = "In progress") {
+	await page.getByRole("tab", { name: tab }).click();
+	await page.getByText(reference).first().click();
+}
+
+export async function goBack(page) {
+	await page.getByRole("button", { name: "Back", exact: true }).click();
+}
+
+/** Opens the preview in its own browser context, which is one phone with its own storage. */
+export async function openPhone(browser, stack, switches) {
+	const context = await browser.newContext();
+	await context.addInitScript((initialSwitches) => {
+		if (!localStorage.getItem("layby.switches")) {
+			localStorage.setItem("layby.switches", JSON.stringify(initialSwitches));
+		}
+	}, switches);
+	const page = await context.newPage();
+	const pageErrors = [];
+	page.on("pageerror", (error) => pageErrors.push(error.stack ?? error.message));
+	await page.goto(`${stack.previewUrl}/?api=${encodeURIComponent(stack.proxyUrl)}`);
+	return { page, device: createDeviceClient(page), pageErrors };
+}
