@@ -40,7 +40,6 @@ export function createMemoryAdapters({
 	createSocket = apiUrl && connectNodeSocket,
 	now = Date.now(),
 	initialUrl,
-	isMapAvailable = true,
 	...switches
 } = {}) {
 	const hardware = createHardware({ storage: createMemoryStorage(), switches });
@@ -78,7 +77,7 @@ export function createMemoryAdapters({
 			viewCapture: { capturePng: media.capturePng },
 			printing: { ...shared.printing, createPdf: media.createPdf },
 			camera: { ...shared.camera, View: createCameraView(media.takePicture) },
-			map: { isAvailable: isMapAvailable, View: MapView },
+			map: { isAvailable: hardware.switches.isMapAvailable, View: MapView },
 		};
 		return { adapters, guard, media, runtime };
 	}
