@@ -10,12 +10,19 @@ export class AppError extends Error {
 	}
 }
 
+/** Whether sending the same request again can succeed. */
+export function isTemporaryError(error) {
+	const isRefusal = error.status >= 400 && error.status < 500;
+	return !isRefusal || [401, 408, 429].includes(error.status);
+}
+
 const MESSAGES = {
 	already_in_company: "That address already belongs to someone in your company.",
 	annotations_too_large: "This drawing is too detailed to save. Undo a few strokes and try again.",
 	card_attempt_unresolved: "A card payment on this mission is still being checked.",
 	card_terminal_missing: "You have no card terminal. Ask your company to assign one.",
 	file_missing: "The file is no longer on this phone.",
+	file_not_ready: "The PDF hasn’t been made yet. Try again in a moment.",
 	finish_requirements_missing: "Some photos, signatures or details are still missing.",
 	forbidden: "Your account isn’t allowed to do that.",
 	geo_no_result: "No address was found there.",
@@ -26,6 +33,8 @@ const MESSAGES = {
 	invalid_transition: "The mission has already moved on.",
 	last_administrator: "The company needs at least one active administrator.",
 	link_failed: "No app on this phone can open that.",
+	location_refused: "Location is switched off for Layby. Type the address instead.",
+	location_unavailable: "Your position couldn’t be found. Type the address instead.",
 	media_limit_reached:
 		"A mission holds 60 photos, sketches and signatures, with room kept for the required ones. Delete one to add another.",
 	mission_closed: "The mission is closed and can’t be changed.",
@@ -39,6 +48,7 @@ const MESSAGES = {
 	signature_missing: "A name and a signature are needed.",
 	stale_assignment: "The mission is now with someone else.",
 	storage_full: "This phone’s storage is full. Free some space and try again.",
+	superseded: "Someone else changed the same details, and their version was kept.",
 	target_unavailable: "That technician isn’t available.",
 	transfer_ended: "This transfer has already ended.",
 	transfer_pending: "A transfer is already waiting for an answer.",

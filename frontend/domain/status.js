@@ -1,3 +1,5 @@
+import { DAY_MS } from "../utils/time.js";
+
 const SHARED_STEPS = ["accepted", "en_route", "on_site", "in_progress"];
 const TRANSPORT_STEPS = [...SHARED_STEPS, "loaded", "delivered", "finished"];
 
@@ -9,6 +11,9 @@ export const STEPS_BY_TYPE = {
 };
 
 const CLOSED_STATUSES = ["finished", "refused", "cancelled"];
+
+/** How long a closed mission stays on the phone. */
+export const CLOSED_RETENTION_MS = 7 * DAY_MS;
 
 export function isClosed(mission) {
 	return CLOSED_STATUSES.includes(mission.status);

@@ -1,0 +1,49 @@
+import { createAvailabilityService } from "./availability.js";
+import { createDocumentService } from "./documents.js";
+import { createDraftService } from "./drafts.js";
+import { createGeoService } from "./geo.js";
+import { createMediaService } from "./media.js";
+import { createMediaFiles } from "./mediaFiles.js";
+import { createMissionService } from "./missions.js";
+import { createPositionService } from "./position.js";
+import { createQueueService } from "./queue.js";
+import { createSocketService } from "./socket.js";
+import { createStepService } from "./steps.js";
+import { createStore } from "./store.js";
+import { createSyncEngine } from "./sync/syncEngine.js";
+
+/** In dependency order: each factory receives the services above it. */
+const SERVICE_FACTORIES = {
+	store: createStore,
+	mediaFiles: createMediaFiles,
+	sync: createSyncEngine,
+	socket: createSocketService,
+	position: createPositionService,
+	drafts: createDraftService,
+	queue: createQueueService,
+	availability: createAvailabilityService,
+	missions: createMissionService,
+	steps: createStepService,
+	media: createMediaService,
+	documents: createDocumentService,
+	geo: createGeoService,
+};
+
+/**
+ * Creates and starts the services of one signed-in user. A service with `start` and `stop` methods
+ * runs for as long as the session.
+ *
+ * @param dependencies `{adapters, api, database, profile, filePaths, getToken, renewSession}`
+ */
+export async function createUserServices(dependencies) {
+	const services = { ...dependencies };
+	for (const [name, createService] of Object.entries(SERVICE_FACTORIES)) {
+		services[name] = await createService(services);
+	}
+	const createdServices = Object.keys(SERVICE_FACTORIES).map((name) => services[name]);
+	createdServices.forEach((service) => service.start?.());
+	return {
+		...services,
+		stop: () => Promise.all(createdServices.map((service) => service.stop?.())),
+	};
+}

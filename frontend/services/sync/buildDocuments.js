@@ -1,0 +1,78 @@
+import { getMission } from "../../database/missions.js";
+import {
+	getDocumentSnapshot,
+	getNextUnbuiltDocument,
+	markDocumentBuilt,
+	postponeUpload,
+} from "../../database/uploads.js";
+import { getDocumentMedia, renderDocumentHtml } from "../../pdf/renderDocumentHtml.js";
+import { isDrawing } from "../filePaths.js";
+import { planRetry, recordFailure } from "./failures.js";
+import { changeUpload } from "./upload.js";
+
+/** Builds each PDF that is due. A failed build is retried like a failed upload. */
+export async function buildDocuments(context) {
+	const { adapters, database } = context;
+	for (;;) {
+		const upload = await database.read((connection) =>
+			getNextUnbuiltDocument(connection, adapters.clock.now()),
+		);
+		if (!upload) {
+			return;
+		}
+		try {
+			const file = await buildPdf(context, upload);
+			await changeUpload(context, upload, (connection) =>
+				markDocumentBuilt(connection, upload, file),
+			);
+		} catch (error) {
+			recordFailure(adapters, "document build", error);
+			await changeUpload(context, upload, (connection) =>
+				postponeUpload(connection, upload, planRetry(adapters, upload, error)),
+			);
+		}
+	}
+}
+
+async function buildPdf(context, upload) {
+	const { adapters, database, profile, filePaths } = context;
+	const [snapshot, currentMission] = await database.read(async (connection) => [
+		await getDocumentSnapshot(connection, upload.id),
+		await getMission(connection, upload.missionId),
+	]);
+	// Another phone may have uploaded a file since the snapshot was taken.
+	const mediaItems = getDocumentMedia(upload.kind, snapshot).map(
+		(media) => currentMission.media.find(({ id }) => id === media.id) ?? media,
+	);
+	const html = renderDocumentHtml({
+		kind: upload.kind,
+		mission: snapshot,
+		company: profile.get().company,
+		images: await loadImages(context, mediaItems),
+		generatedAt: upload.createdAt,
+	});
+	const { uri, pageCount } = await adapters.printing.createPdf(html);
+	const path = filePaths.getDocumentPath(snapshot, upload);
+	await adapters.files.store(uri, path);
+	return { path, pageCount };
+}
+
+/** Returns a data URI by media ID. Copies shrink as their number grows, to keep the PDF under 8 MB. */
+async function loadImages({ adapters: { files, images }, mediaFiles }, mediaItems) {
+	const copySize = { maxEdge: mediaItems.length > 20 ? 720 : 1100, quality: 0.6 };
+	const dataUris = {};
+	for (const media of mediaItems) {
+		const uri = await mediaFiles.getUri(media);
+		if (!uri) {
+			continue;
+		}
+		if (isDrawing(media)) {
+			dataUris[media.id] = `data:image/png;base64,${await files.readBase64(uri)}`;
+			continue;
+		}
+		const copy = await images.resize(uri, copySize);
+		dataUris[media.id] = `data:image/jpeg;base64,${await files.readBase64(copy.uri)}`;
+		await files.removeTemporary(copy.uri);
+	}
+	return dataUris;
+}
