@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { createContext, Fragment, useContext, useEffect, useMemo } from "react";
+import { createContext, useContext, useEffect, useMemo } from "react";
 import { getEffectiveModules, isDispatcher } from "../domain/modules.js";
 import { useObservable, useServices } from "./ServicesContext.js";
 
@@ -31,9 +31,9 @@ export function SessionProvider({ children }) {
 	// The key drops every view and cached query of one account before the next is shown.
 	return (
 		<SessionContext value={value}>
-			<Fragment key={profile?.user.id}>
-				<QueryProvider database={state.userServices?.database}>{children}</QueryProvider>
-			</Fragment>
+			<QueryProvider key={profile?.user.id} database={state.userServices?.database}>
+				{children}
+			</QueryProvider>
 		</SessionContext>
 	);
 }

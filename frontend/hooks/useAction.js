@@ -10,7 +10,7 @@ import { describeError } from "../domain/errors.js";
  */
 export function useAction(action, { onError } = {}) {
 	const { crashReporter, haptics } = useServices().adapters;
-	const showToast = useToast();
+	const { showToast } = useToast();
 	const [isRunning, setIsRunning] = useState(false);
 	const isRunningRef = useRef(false);
 

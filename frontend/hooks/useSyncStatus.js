@@ -30,7 +30,7 @@ export function useQueueItems() {
 /** Tells the user, once, that the server refused a change. */
 export function useRejectionToasts() {
 	const { sync } = useUserServices();
-	const showToast = useToast();
+	const { showToast } = useToast();
 	useEffect(
 		() =>
 			sync.subscribeToRejections((rejections) => {
