@@ -1,2 +1,0 @@
-DROP TABLE job_queue;
-DROP TABLE jobs;
