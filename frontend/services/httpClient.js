@@ -1,4 +1,4 @@
-import axios from "axios";
+import { create as createAxiosClient } from "axios";
 import { AppError } from "../domain/errors.js";
 import { SECOND_MS } from "../utils/time.js";
 
@@ -9,7 +9,7 @@ const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
  * An answer that is not the API's, such as a captive portal's page, counts as no connection.
  */
 export function createHttpClient({ adapters, getToken, onUnauthenticated, signal }) {
-	const client = axios.create({
+	const client = createAxiosClient({
 		baseURL: adapters.apiUrl,
 		adapter: adapters.httpAdapter,
 		timeout: REQUEST_TIMEOUT_MS,

@@ -51,7 +51,7 @@ export function createStepService({ adapters, store, profile, position, socket }
 		return event;
 	}
 
-	async function move(missionId, write) {
+	async function commitMove(missionId, write) {
 		const event = await store.writeMission(missionId, write);
 		if (event) {
 			adapters.haptics.notifySuccess();
@@ -60,7 +60,7 @@ export function createStepService({ adapters, store, profile, position, socket }
 	}
 
 	const moveTo = (missionId, toStatus, details) =>
-		move(missionId, (writer) => writeTransition(writer, toStatus, details));
+		commitMove(missionId, (writer) => writeTransition(writer, toStatus, details));
 
 	return {
 		accept: (missionId) => moveTo(missionId, "accepted"),
@@ -80,7 +80,7 @@ export function createStepService({ adapters, store, profile, position, socket }
 
 		/** The first arrival also creates the pickup record, which waits for the user's confirmation. */
 		arrive: (missionId) =>
-			move(missionId, async (writer) => {
+			commitMove(missionId, async (writer) => {
 				await writeTransition(writer, "en_route");
 				const { documents, member } = await writer.requireMission();
 				if (documents.some((document) => document.kind === "pickup" && !document.isLate)) {
@@ -92,7 +92,7 @@ export function createStepService({ adapters, store, profile, position, socket }
 
 		/** Applies `patch`, which adds missing e-mail addresses, then finishes and queues the report. */
 		finish: (missionId, patch = {}) =>
-			move(missionId, async (writer) => {
+			commitMove(missionId, async (writer) => {
 				const current = await writer.requireMission();
 				if (current.status === "finished") {
 					return null;
