@@ -1,0 +1,28 @@
+import { openURL } from "expo-linking";
+import { Platform } from "react-native";
+import { linking } from "./linking.js";
+
+jest.mock("expo-file-system", () => ({}));
+jest.mock("expo-linking", () => ({ openURL: jest.fn() }));
+
+function getExpectedUrl(destination) {
+	return Platform.select({
+		ios: `https://maps.apple.com/?daddr=${destination}&dirflg=d`,
+		android: `geo:0,0?q=${destination}`,
+	});
+}
+
+test("navigates by coordinates, including a longitude of zero", async () => {
+	await linking.openNavigation({ lat: 51.48, lng: 0, address: "Greenwich" });
+	expect(openURL).toHaveBeenLastCalledWith(getExpectedUrl("51.48,0"));
+});
+
+test("navigates by the escaped address when there are no coordinates", async () => {
+	await linking.openNavigation({ lat: null, lng: null, address: "B&Q #2" });
+	expect(openURL).toHaveBeenLastCalledWith(getExpectedUrl("B%26Q%20%232"));
+});
+
+test("reports that no app can open a URL", async () => {
+	openURL.mockRejectedValueOnce(new Error("No Activity found to handle Intent"));
+	await expect(linking.openUrl("tel:123")).rejects.toMatchObject({ code: "link_failed" });
+});

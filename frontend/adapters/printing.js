@@ -1,0 +1,32 @@
+import { printAsync, printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { withStorageErrors } from "./errors.js";
+
+const A4_POINTS = { width: 595, height: 842 };
+
+/** iOS ignores the documents' `@page` margins and Android ignores these, so the two must match. */
+const MARGIN_POINTS = { top: 40, right: 40, bottom: 45, left: 40 };
+
+export const printing = {
+	createPdf: withStorageErrors(async (html) => {
+		const file = await printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS });
+		return { uri: file.uri, pageCount: file.numberOfPages };
+	}),
+
+	/** Opens the system's print preview, which shows every page and needs no other app. */
+	async viewPdf(uri) {
+		try {
+			await printAsync({ uri });
+		} catch (error) {
+			// iOS rejects when the preview is closed without printing.
+			if (error.code !== "ERR_PRINT_INCOMPLETE") {
+				throw error;
+			}
+		}
+	},
+};
+
+export const sharing = {
+	sharePdf: (uri, { title }) =>
+		shareAsync(uri, { dialogTitle: title, mimeType: "application/pdf", UTI: "com.adobe.pdf" }),
+};

@@ -1,0 +1,18 @@
+import { printAsync, printToFileAsync } from "expo-print";
+import { printing } from "./printing.js";
+
+jest.mock("expo-file-system", () => ({ Paths: { availableDiskSpace: 1e9 } }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({}));
+
+test("prints on A4 and returns the page count", async () => {
+	printToFileAsync.mockResolvedValue({ uri: "file:///cache/report.pdf", numberOfPages: 3 });
+	const actual = await printing.createPdf("<p>Report</p>");
+	expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
+	expect(actual).toEqual({ uri: "file:///cache/report.pdf", pageCount: 3 });
+});
+
+test("treats a closed preview as success", async () => {
+	printAsync.mockRejectedValue({ code: "ERR_PRINT_INCOMPLETE" });
+	await expect(printing.viewPdf("file:///documents/report.pdf")).resolves.toBeUndefined();
+});
