@@ -1,4 +1,4 @@
-import axios from "axios";
+import axios, { getAdapter } from "axios";
 import { del, get, keys, set } from "idb-keyval";
 import { createBrowserImages } from "./browser/browserImages.js";
 import { createBrowserSqlite } from "./browser/browserSqlite.js";
@@ -42,7 +42,7 @@ export function createBrowserAdapters({ apiUrl, initialUrl }) {
 			create: (blob) => URL.createObjectURL(blob),
 			revoke: (uri) => URL.revokeObjectURL(uri),
 		},
-		sendRequest: axios.getAdapter("xhr"),
+		sendRequest: getAdapter("xhr"),
 		connectSocket: connectBrowserSocket,
 	});
 	const { adapters: shared, fileSystem } = runtime;
