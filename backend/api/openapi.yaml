@@ -15,7 +15,7 @@ paths:
       security: []
       responses:
         "204": { description: Running. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /readyz:
     get:
       operationId: getReadiness
@@ -23,7 +23,7 @@ paths:
       security: []
       responses:
         "204": { description: Ready. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
 
   /auth/login:
     post:
@@ -41,15 +41,15 @@ paths:
                 email: { $ref: "#/components/schemas/Line" }
                 password: { $ref: "#/components/schemas/Line" }
       responses:
-        "200": { $ref: "#/components/responses/Session" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/SessionResult" }
+        default: { $ref: "#/components/responses/Error" }
   /auth/refresh:
     post:
       operationId: refreshSession
       summary: Issues a new 30-day token.
       responses:
-        "200": { $ref: "#/components/responses/Session" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/SessionResult" }
+        default: { $ref: "#/components/responses/Error" }
   /auth/password:
     post:
       operationId: changePassword
@@ -65,8 +65,8 @@ paths:
                 currentPassword: { $ref: "#/components/schemas/Line" }
                 password: { $ref: "#/components/schemas/Line" }
       responses:
-        "200": { $ref: "#/components/responses/Session" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/SessionResult" }
+        default: { $ref: "#/components/responses/Error" }
   /auth/password-reset:
     post:
       operationId: requestPasswordReset
@@ -83,7 +83,7 @@ paths:
                 email: { $ref: "#/components/schemas/Line" }
       responses:
         "204": { description: Accepted. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /auth/password-reset/confirm:
     post:
       operationId: confirmPasswordReset
@@ -91,8 +91,8 @@ paths:
       security: []
       requestBody: { $ref: "#/components/requestBodies/CodeRedemption" }
       responses:
-        "200": { $ref: "#/components/responses/Session" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/SessionResult" }
+        default: { $ref: "#/components/responses/Error" }
   /auth/invitation:
     post:
       operationId: acceptInvitation
@@ -100,8 +100,8 @@ paths:
       security: []
       requestBody: { $ref: "#/components/requestBodies/CodeRedemption" }
       responses:
-        "200": { $ref: "#/components/responses/Session" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/SessionResult" }
+        default: { $ref: "#/components/responses/Error" }
 
   /sync:
     post:
@@ -121,7 +121,7 @@ paths:
                   items: { $ref: "#/components/schemas/SyncOp" }
       responses:
         "200": { $ref: "#/components/responses/PushResult" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /missions:
     get:
       operationId: pullMissions
@@ -142,7 +142,7 @@ paths:
                     properties:
                       user: { $ref: "#/components/schemas/User" }
                       company: { $ref: "#/components/schemas/Company" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /ws:
     get:
       operationId: openSocket
@@ -154,7 +154,7 @@ paths:
         `{"type": "ping"}` every 25 s and the server answers `{"type": "pong"}`.
       responses:
         "101": { description: Upgraded. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
 
   /media:
     post:
@@ -180,7 +180,7 @@ paths:
                 required: [remoteKey]
                 properties:
                   remoteKey: { type: string }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /documents:
     post:
       operationId: sendDocument
@@ -208,7 +208,7 @@ paths:
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Document" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /files/{remoteKey}:
     get:
       operationId: downloadFile
@@ -224,7 +224,7 @@ paths:
           content:
             "*/*":
               schema: { type: string, format: binary }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
 
   /geo/reverse:
     get:
@@ -245,7 +245,7 @@ paths:
           }
       responses:
         "200": { $ref: "#/components/responses/GeocodedAddress" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /geo/search:
     get:
       operationId: forwardGeocode
@@ -259,7 +259,7 @@ paths:
           }
       responses:
         "200": { $ref: "#/components/responses/GeocodedAddress" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /geo/eta:
     get:
       operationId: getEta
@@ -303,7 +303,7 @@ paths:
                       path:
                         type: array
                         items: { $ref: "#/components/schemas/Coordinates" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
 
   /technicians:
     get:
@@ -315,7 +315,7 @@ paths:
         - { name: lng, in: query, schema: { $ref: "#/components/schemas/Longitude" } }
       responses:
         "200": { $ref: "#/components/responses/Technicians" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /missions/{missionId}/assign:
     parameters:
       - $ref: "#/components/parameters/MissionId"
@@ -325,7 +325,7 @@ paths:
       requestBody: { $ref: "#/components/requestBodies/Assignment" }
       responses:
         "204": { description: Assigned. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /missions/{missionId}/transfers:
     parameters:
       - $ref: "#/components/parameters/MissionId"
@@ -345,7 +345,7 @@ paths:
                 reason: { $ref: "#/components/schemas/Line" }
       responses:
         "204": { description: Offered. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /missions/{missionId}/transfers/{transferId}/accept:
     parameters:
       - $ref: "#/components/parameters/MissionId"
@@ -355,7 +355,7 @@ paths:
       summary: The target takes the mission.
       responses:
         "204": { description: Accepted. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /missions/{missionId}/transfers/{transferId}/decline:
     parameters:
       - $ref: "#/components/parameters/MissionId"
@@ -365,7 +365,7 @@ paths:
       summary: The target returns the mission to the sender.
       responses:
         "204": { description: Declined. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
 
   /payments:
     post:
@@ -383,7 +383,7 @@ paths:
                 payment: { $ref: "#/components/schemas/PaymentInput" }
       responses:
         "200": { $ref: "#/components/responses/PushResult" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /missions/{missionId}/payments/{paymentId}/card-attempts:
     parameters:
       - $ref: "#/components/parameters/MissionId"
@@ -402,7 +402,7 @@ paths:
                 id: { type: string, format: uuid }
       responses:
         "204": { description: Stored. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /missions/{missionId}/payments/{paymentId}/card-attempts/cancel:
     parameters:
       - $ref: "#/components/parameters/MissionId"
@@ -412,7 +412,7 @@ paths:
       summary: Asks the terminal to abort the unresolved attempt. The card may still be charged; the outcome arrives by pull.
       responses:
         "204": { description: Requested. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /missions/{missionId}/payments/{paymentId}/card-attempts/resolve:
     parameters:
       - $ref: "#/components/parameters/MissionId"
@@ -432,7 +432,7 @@ paths:
                 providerRef: { $ref: "#/components/schemas/Line" }
       responses:
         "204": { description: Recorded. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /card-attempts/unknown:
     get:
       operationId: listUnknownCardAttempts
@@ -455,7 +455,7 @@ paths:
                         reference: { type: string }
                         terminalId: { type: string }
                         payment: { $ref: "#/components/schemas/Payment" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
 
   /company:
     patch:
@@ -480,7 +480,7 @@ paths:
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Company" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /users:
     get:
       operationId: listUsers
@@ -500,7 +500,7 @@ paths:
                   invitations:
                     type: array
                     items: { $ref: "#/components/schemas/Invitation" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /users/{userId}:
     patch:
       operationId: updateUser
@@ -523,7 +523,7 @@ paths:
           content:
             application/json:
               schema: { $ref: "#/components/schemas/User" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /invitations:
     post:
       operationId: createInvitation
@@ -540,8 +540,8 @@ paths:
                 displayName: { $ref: "#/components/schemas/Line" }
                 role: { $ref: "#/components/schemas/Role" }
       responses:
-        "200": { $ref: "#/components/responses/Invitation" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/InvitationResult" }
+        default: { $ref: "#/components/responses/Error" }
   /invitations/{invitationId}:
     parameters:
       - $ref: "#/components/parameters/InvitationId"
@@ -550,7 +550,7 @@ paths:
       summary: Revokes an invitation. Needs the admin role.
       responses:
         "204": { description: Revoked. }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /invitations/{invitationId}/resend:
     parameters:
       - $ref: "#/components/parameters/InvitationId"
@@ -558,8 +558,8 @@ paths:
       operationId: resendInvitation
       summary: E-mails a new code and invalidates the previous one. Needs the admin role.
       responses:
-        "200": { $ref: "#/components/responses/Invitation" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/InvitationResult" }
+        default: { $ref: "#/components/responses/Error" }
 
   /platform/missions:
     post:
@@ -573,9 +573,9 @@ paths:
           application/json:
             schema: { $ref: "#/components/schemas/MissionInput" }
       responses:
-        "200": { $ref: "#/components/responses/Mission" }
-        "201": { $ref: "#/components/responses/Mission" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/MissionResult" }
+        "201": { $ref: "#/components/responses/MissionResult" }
+        default: { $ref: "#/components/responses/Error" }
     get:
       operationId: pullPlatformMissions
       summary: Returns the company's missions that changed after a cursor.
@@ -590,7 +590,7 @@ paths:
           content:
             application/json:
               schema: { $ref: "#/components/schemas/MissionPage" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
   /platform/missions/{missionId}:
     parameters:
       - $ref: "#/components/parameters/MissionId"
@@ -600,8 +600,8 @@ paths:
       security:
         - platformKey: []
       responses:
-        "200": { $ref: "#/components/responses/Mission" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/MissionResult" }
+        default: { $ref: "#/components/responses/Error" }
     patch:
       operationId: updatePlatformMission
       summary: Edits an open mission.
@@ -613,8 +613,8 @@ paths:
           application/json:
             schema: { $ref: "#/components/schemas/MissionPatch" }
       responses:
-        "200": { $ref: "#/components/responses/Mission" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/MissionResult" }
+        default: { $ref: "#/components/responses/Error" }
   /platform/missions/{missionId}/assign:
     parameters:
       - $ref: "#/components/parameters/MissionId"
@@ -625,8 +625,8 @@ paths:
         - platformKey: []
       requestBody: { $ref: "#/components/requestBodies/Assignment" }
       responses:
-        "200": { $ref: "#/components/responses/Mission" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/MissionResult" }
+        default: { $ref: "#/components/responses/Error" }
   /platform/missions/{missionId}/cancel:
     parameters:
       - $ref: "#/components/parameters/MissionId"
@@ -645,8 +645,8 @@ paths:
               properties:
                 reason: { $ref: "#/components/schemas/Line" }
       responses:
-        "200": { $ref: "#/components/responses/Mission" }
-        default: { $ref: "#/components/responses/Problem" }
+        "200": { $ref: "#/components/responses/MissionResult" }
+        default: { $ref: "#/components/responses/Error" }
   /platform/technicians:
     get:
       operationId: listPlatformTechnicians
@@ -655,7 +655,7 @@ paths:
         - platformKey: []
       responses:
         "200": { $ref: "#/components/responses/Technicians" }
-        default: { $ref: "#/components/responses/Problem" }
+        default: { $ref: "#/components/responses/Error" }
 
 components:
   securitySchemes:
@@ -700,26 +700,22 @@ components:
               password: { $ref: "#/components/schemas/Line" }
 
   responses:
-    Problem:
-      x-go-name: ProblemResponse
+    Error:
       description: A refusal or failure.
       content:
         application/problem+json:
           schema: { $ref: "#/components/schemas/Problem" }
-    Session:
-      x-go-name: SessionResponse
+    SessionResult:
       description: A session.
       content:
         application/json:
           schema: { $ref: "#/components/schemas/Session" }
-    Mission:
-      x-go-name: MissionResponse
+    MissionResult:
       description: The mission.
       content:
         application/json:
           schema: { $ref: "#/components/schemas/Mission" }
-    Invitation:
-      x-go-name: InvitationResponse
+    InvitationResult:
       description: The invitation.
       content:
         application/json:

@@ -1,0 +1,29 @@
+// Package httpapi implements the OpenAPI contract: router, middleware and one handler file per feature.
+package httpapi
+
+//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config oapi-codegen.yaml ../../api/openapi.yaml
+
+import (
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/redis/go-redis/v9"
+
+	"layby/internal/auth"
+	"layby/internal/company"
+	"layby/internal/mission"
+)
+
+// Server holds what the handlers call.
+type Server struct {
+	StrictServerInterface
+
+	Logger        *slog.Logger
+	Now           func() time.Time
+	Pool          *pgxpool.Pool
+	Redis         *redis.Client
+	Authenticator *auth.Authenticator
+	Companies     *company.Store
+	Missions      *mission.Store
+}

@@ -1,0 +1,108 @@
+package httpapi
+
+import (
+	"bytes"
+	"encoding/json"
+	"errors"
+	"io"
+	"net/http"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/getkin/kin-openapi/routers"
+	"github.com/gin-gonic/gin"
+
+	"layby/api"
+	"layby/internal/problem"
+	"layby/internal/text"
+)
+
+const (
+	maxJSONBodyBytes = 2 << 20
+	// The largest file and its text parts. Each upload handler enforces its own file's limit.
+	maxMultipartBodyBytes = 16 << 20
+)
+
+func validateParameters(c *gin.Context, route *routers.Route) error {
+	for _, parameters := range []openapi3.Parameters{route.PathItem.Parameters, route.Operation.Parameters} {
+		for _, reference := range parameters {
+			if err := validateParameter(c, route, reference.Value); err != nil {
+				return err
+			}
+		}
+	}
+	return nil
+}
+
+func validateParameter(c *gin.Context, route *routers.Route, parameter *openapi3.Parameter) error {
+	if parameter.In == openapi3.ParameterInPath {
+		value := c.Param(parameter.Name)
+		if value != text.Clean(value) {
+			return problem.NewInvalidField(parameter.Name, "holds invalid characters")
+		}
+		return api.Validate(parameter.Schema.Value, value, parameter.Name)
+	}
+
+	input := &openapi3filter.RequestValidationInput{
+		Request: c.Request, Route: route, Options: &openapi3filter.Options{SkipSettingDefaults: true},
+	}
+	err := openapi3filter.ValidateParameter(c, input, parameter)
+	if err == nil {
+		return nil
+	}
+	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
+		return problem.NewInvalidField(parameter.Name, "%s", schemaError.Reason)
+	}
+	return problem.NewInvalidField(parameter.Name, "is missing or malformed")
+}
+
+// validateBody limits every body, and cleans and validates a JSON one. An upload is left to stream.
+func validateBody(c *gin.Context, route *routers.Route) error {
+	if route.Operation.RequestBody == nil {
+		return nil
+	}
+	jsonContent := route.Operation.RequestBody.Value.Content["application/json"]
+	if jsonContent == nil {
+		return limitBody(c, maxMultipartBodyBytes)
+	}
+	if err := limitBody(c, maxJSONBodyBytes); err != nil {
+		return err
+	}
+	document, err := io.ReadAll(c.Request.Body)
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return err
+	}
+	if err != nil {
+		return problem.New(problem.ServiceUnavailable, "the request body was interrupted")
+	}
+
+	document = text.CleanJSON(document)
+	var value any
+	if err := json.Unmarshal(document, &value); err != nil {
+		return problem.NewInvalidField("body", "is not valid JSON")
+	}
+	if err := api.Validate(jsonContent.Schema.Value, value, "body"); err != nil {
+		return err
+	}
+	c.Request.Body = validatedBody{ReadCloser: io.NopCloser(bytes.NewReader(document)), value: value}
+	return nil
+}
+
+func limitBody(c *gin.Context, maxBytes int64) error {
+	if c.Request.ContentLength > maxBytes {
+		return &http.MaxBytesError{Limit: maxBytes}
+	}
+	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes)
+	return nil
+}
+
+// validatedBody makes the generated code bind the value that was validated. A second decode would
+// match names case-insensitively, and so accept fields that the schema never saw.
+type validatedBody struct {
+	io.ReadCloser
+	value any
+}
+
+func (b validatedBody) ValidatedValue() any {
+	return b.value
+}
