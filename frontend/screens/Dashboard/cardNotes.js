@@ -1,0 +1,50 @@
+import { isClosed } from "../../domain/status.js";
+import { joinDetails } from "../../utils/text.js";
+import { formatAge, formatDayAndTime } from "../../utils/time.js";
+
+function getAssigneeNote(mission, user, nowMs) {
+	const age = formatAge(mission.statusChangedAt, nowMs);
+	const duration = age === "now" ? "" : ` for ${age}`;
+	const name = mission.assigneeId === user.id ? "You" : mission.assigneeName;
+	if (mission.status === "assigned") {
+		return name
+			? {
+					icon: "person-outline",
+					tone: "warning",
+					text: `${name} · no answer${duration || " yet"}`,
+				}
+			: { icon: "person-add-outline", tone: "warning", text: `No technician${duration || " yet"}` };
+	}
+	if (mission.status === "refused") {
+		const text = joinDetails(name, "needs another technician");
+		return { icon: "person-outline", tone: "warning", text };
+	}
+	return name && { icon: "person-outline", text: name };
+}
+
+function getClosingNote({ status, statusReason, closedAt }, nowMs) {
+	const time = formatDayAndTime(closedAt, nowMs);
+	return {
+		icon: "time-outline",
+		text: status === "finished" ? `Finished ${time}` : joinDetails(time, statusReason),
+	};
+}
+
+/** Returns the `{icon, text, tone?}` lines that a card shows under the address. */
+export function getCardNotes(mission, { user, isDispatcher }, nowMs) {
+	return [
+		isDispatcher && getAssigneeNote(mission, user, nowMs),
+		isClosed(mission) && getClosingNote(mission, nowMs),
+		!isClosed(mission) &&
+			mission.problemReportedAt && {
+				icon: "warning-outline",
+				tone: "warning",
+				text: "Problem reported · waiting for the platform",
+			},
+		mission.creationRejection && {
+			icon: "alert-circle-outline",
+			tone: "danger",
+			text: "Not sent · its details need correcting",
+		},
+	].filter(Boolean);
+}

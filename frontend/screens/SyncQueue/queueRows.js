@@ -1,0 +1,38 @@
+import { joinDetails } from "../../utils/text.js";
+
+function addLabel(label, count, rows) {
+	return count === 0 ? [] : [{ type: "label", key: label, count }, ...rows];
+}
+
+/** Returns the list's rows: each rejected item, then the pending items grouped by mission. */
+export function buildQueueRows(items) {
+	const rejectedItems = items.filter((item) => item.state === "rejected");
+	const pendingItems = items.filter((item) => item.state !== "rejected");
+	const missionIds = [...new Set(pendingItems.map((item) => item.missionId))];
+	const attentionRows = rejectedItems.map((item) => ({
+		type: "attention",
+		key: getItemKey(item),
+		item,
+	}));
+	const pendingRows = missionIds.map((missionId) => ({
+		type: "pending",
+		key: missionId ?? "account",
+		items: pendingItems.filter((item) => item.missionId === missionId),
+	}));
+	return [
+		...addLabel("Needs attention", rejectedItems.length, attentionRows),
+		...addLabel("Waiting to be sent", pendingItems.length, pendingRows),
+	];
+}
+
+export function getItemKey({ source, id }) {
+	return `${source}/${id}`;
+}
+
+/** Names what an item belongs to. */
+export function describeItemOwner({ mission, missionId }) {
+	if (mission) {
+		return joinDetails(mission.plate, mission.reference);
+	}
+	return missionId ? "An earlier mission" : "Your account";
+}
