@@ -1,7 +1,9 @@
+import { userInfo } from "node:os";
 import pg from "pg";
 
 export const DATABASE_URL =
-	process.env.DATABASE_URL ?? "postgres://postgres@127.0.0.1:5432/layby_dev?sslmode=disable";
+	process.env.DATABASE_URL ??
+	`postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/layby_dev?sslmode=disable`;
 
 const DUPLICATE_DATABASE = "42P04";
 
