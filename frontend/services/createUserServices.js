@@ -5,6 +5,7 @@ import { createGeoService } from "./geo.js";
 import { createMediaService } from "./media.js";
 import { createMediaFiles } from "./mediaFiles.js";
 import { createMissionService } from "./missions.js";
+import { createPaymentService } from "./payments.js";
 import { createPositionService } from "./position.js";
 import { createQueueService } from "./queue.js";
 import { createSocketService } from "./socket.js";
@@ -26,6 +27,7 @@ const SERVICE_FACTORIES = {
 	steps: createStepService,
 	media: createMediaService,
 	documents: createDocumentService,
+	payments: createPaymentService,
 	geo: createGeoService,
 };
 
