@@ -18,16 +18,3 @@ export const PAPER_COLORS = {
 	trim: "#D3D8E0",
 	eraserTrail: "rgba(140, 150, 168, 0.45)",
 };
-
-/** The camera, the viewer and the labels over photos are dark in both themes. */
-export const PHOTO_COLORS = {
-	background: "#000000",
-	text: "#FFFFFF",
-	mutedText: "#B8C0CC",
-	control: "#23272F",
-	scrim: "rgba(0, 0, 0, 0.62)",
-	guide: "rgba(255, 255, 255, 0.75)",
-	highlight: "#FFD60A",
-	success: "#34D399",
-	danger: "#FF9B9B",
-};

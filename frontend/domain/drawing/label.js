@@ -1,3 +1,5 @@
+import { normalizeLine } from "../input.js";
+
 export const MAX_LABEL_LENGTH = 40;
 
 /** The halo's stroke width, per unit of font size. */
@@ -29,7 +31,7 @@ function clamp(value, min, max) {
 
 /** Returns a text shape centred on `point`, moved and reduced as needed to stay inside the image. */
 export function createLabel({ text, point, brush, imageSize }) {
-	const cleanText = text.trim().replace(/\s+/g, " ");
+	const cleanText = normalizeLine(text);
 	const margin = imageSize.width * MARGIN_RATIO;
 	const widthRatio = getTextWidthRatio(cleanText);
 	const size = Math.floor(Math.min(brush.size, (imageSize.width - 2 * margin) / widthRatio));
