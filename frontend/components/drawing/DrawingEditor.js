@@ -14,13 +14,11 @@ import { TOOLS } from "./tools.js";
 /** The whole screen for editing a `useDrawing`. `save` is the Button props of its main action. */
 export function DrawingEditor({
 	title,
-	trailing,
 	drawing,
 	tools,
 	inkColors,
 	background,
 	captureRef,
-	canvasLabel,
 	save,
 }) {
 	const { shadows } = useTheme();
@@ -29,7 +27,6 @@ export function DrawingEditor({
 		<Screen
 			title={title}
 			subtitle={TOOLS[drawing.brush.tool].hint}
-			trailing={trailing}
 			isScrollable={false}
 			contentStyle={styles.content}
 			footer={
@@ -55,7 +52,7 @@ export function DrawingEditor({
 				isEnabled={!save.isLoading}
 				background={background}
 				captureRef={captureRef}
-				accessibilityLabel={canvasLabel}
+				accessibilityLabel="Drawing area"
 				style={styles.canvas}
 				frameStyle={[styles.frame, { boxShadow: shadows.card }]}
 			/>

@@ -1,0 +1,144 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/Button.js";
+import { ConfirmSheet } from "../../components/ConfirmSheet.js";
+import { Icon } from "../../components/Icon.js";
+import { IconButton } from "../../components/IconButton.js";
+import { Text } from "../../components/Text.js";
+import { useSession, useUserServices } from "../../context/SessionContext.js";
+import { getMediaTitle, listGalleryMedia } from "../../domain/gallery.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useNow } from "../../hooks/useNow.js";
+import { SPACING } from "../../theme/tokens.js";
+import { joinDetails } from "../../utils/text.js";
+import { formatDayAndTime } from "../../utils/time.js";
+import { DarkScreen } from "../shared/DarkScreen.js";
+import { MissionLoader } from "../shared/MissionLoader.js";
+import { getUploadLabel } from "../shared/uploadLabels.js";
+import { MediaPager } from "./MediaPager.js";
+
+const UPLOAD_TONES = { pending: "warning", uploaded: "success", failed: "danger" };
+
+export function PhotoViewerScreen({ route }) {
+	const { missionId, mediaId } = route.params;
+	return (
+		<MissionLoader missionId={missionId} title="Photos" loadingScreen={<DarkScreen title="Photos" />}>
+			{(missionState) => <Viewer {...missionState} initialMediaId={mediaId} />}
+		</MissionLoader>
+	);
+}
+
+function Viewer({ mission, canRecord, initialMediaId }) {
+	const navigation = useNavigation();
+	const { modules } = useSession();
+	const mediaService = useUserServices().media;
+	const now = useNow();
+	const [currentId, setCurrentId] = useState(initialMediaId);
+	const [mediaToDelete, setMediaToDelete] = useState(null);
+	const items = listGalleryMedia(mission);
+	const index = Math.max(
+		0,
+		items.findIndex(({ id }) => id === currentId),
+	);
+	const media = items[index];
+
+	const deletion = useAction(async () => {
+		await mediaService.remove(mediaToDelete);
+		setMediaToDelete(null);
+		if (items.length === 1) {
+			navigation.goBack();
+		} else {
+			showPage(index === items.length - 1 ? index - 1 : index + 1);
+		}
+	});
+
+	function showPage(pageIndex) {
+		setCurrentId(items[pageIndex].id);
+	}
+
+	function getEditAction() {
+		const params = { missionId: mission.id, mediaId: media.id };
+		if (media.kind === "photo") {
+			return { label: "Annotate", onPress: () => navigation.navigate("Annotation", params) };
+		}
+		// Saving gives a sketch a new ID, so its editor returns to the gallery rather than here.
+		return media.kind === "sketch" && modules.sketches
+			? { label: "Edit sketch", onPress: () => navigation.replace("Sketch", params) }
+			: null;
+	}
+
+	if (!media) {
+		return <DarkScreen title="Photos" subtitle="No pictures left" />;
+	}
+	const editAction = canRecord && getEditAction();
+	const upload = getUploadLabel(media);
+	const uploadTone = UPLOAD_TONES[media.uploadState];
+
+	return (
+		<DarkScreen
+			title={getMediaTitle(media)}
+			subtitle={joinDetails(`${index + 1} of ${items.length}`, formatDayAndTime(media.createdAt, now))}
+			trailing={
+				canRecord && (
+					<IconButton
+						variant="overlay"
+						icon="trash-outline"
+						label="Delete"
+						onPress={() => setMediaToDelete(media)}
+					/>
+				)
+			}
+			footer={
+				<>
+					<View style={styles.pageRow}>
+						<IconButton
+							variant="overlay"
+							icon="arrow-back"
+							label="Previous picture"
+							isDisabled={index === 0}
+							onPress={() => showPage(index - 1)}
+						/>
+						<View style={styles.upload}>
+							<Icon name={upload.icon} tone={uploadTone} size={18} />
+							<Text variant="label" tone={uploadTone} style={styles.uploadText}>
+								{upload.label}
+							</Text>
+						</View>
+						<IconButton
+							variant="overlay"
+							icon="arrow-forward"
+							label="Next picture"
+							isDisabled={index === items.length - 1}
+							onPress={() => showPage(index + 1)}
+						/>
+					</View>
+					{editAction && <Button icon="brush" {...editAction} />}
+				</>
+			}
+		>
+			<MediaPager items={items} index={index} onIndexChange={showPage} />
+			<ConfirmSheet
+				isOpen={mediaToDelete !== null}
+				icon="trash-outline"
+				title={`Delete this ${getMediaTitle(mediaToDelete ?? media).toLowerCase()}?`}
+				subtitle={
+					media.kind === "paperForm" && media.uploadState === "uploaded"
+						? "The platform keeps the copy that was sent."
+						: "It won’t be in the report. This can’t be undone."
+				}
+				confirmLabel="Delete"
+				isDestructive
+				isLoading={deletion.isRunning}
+				onConfirm={deletion.run}
+				onClose={() => setMediaToDelete(null)}
+			/>
+		</DarkScreen>
+	);
+}
+
+const styles = StyleSheet.create({
+	pageRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	upload: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
+	uploadText: { flexShrink: 1 },
+});
