@@ -40,6 +40,9 @@ export function getNextCategory(mission, category) {
 		return category;
 	}
 	const missingSides = getMissingSides(mission);
-	const followingSides = [...VEHICLE_SIDES.slice(sideIndex + 1), ...VEHICLE_SIDES.slice(0, sideIndex)];
+	const followingSides = [
+		...VEHICLE_SIDES.slice(sideIndex + 1),
+		...VEHICLE_SIDES.slice(0, sideIndex),
+	];
 	return followingSides.find((side) => missingSides.includes(side)) ?? "damage";
 }

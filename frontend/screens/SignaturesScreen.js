@@ -131,7 +131,10 @@ function SignerCard({ mission, signer, onSign }) {
 				<PressableScale
 					aria-label={`${label}: tap to sign`}
 					onPress={onSign}
-					style={[styles.prompt, { backgroundColor: colors.surface, borderColor: colors.inputBorder }]}
+					style={[
+						styles.prompt,
+						{ backgroundColor: colors.surface, borderColor: colors.inputBorder },
+					]}
 				>
 					<Icon name="create-outline" tone="info" />
 					<Text variant="bodyStrong" tone="info">

@@ -12,15 +12,7 @@ import { LabelSheet } from "./LabelSheet.js";
 import { TOOLS } from "./tools.js";
 
 /** The whole screen for editing a `useDrawing`. `save` is the Button props of its main action. */
-export function DrawingEditor({
-	title,
-	drawing,
-	tools,
-	inkColors,
-	background,
-	captureRef,
-	save,
-}) {
+export function DrawingEditor({ title, drawing, tools, inkColors, background, captureRef, save }) {
 	const { shadows } = useTheme();
 	const isTooLarge = !isWithinSizeLimit(drawing.shapes);
 	return (

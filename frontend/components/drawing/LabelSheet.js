@@ -9,11 +9,18 @@ import { FormField } from "../FormField.js";
 import { Sheet } from "../Sheet.js";
 
 const SUGGESTIONS = ["Scratch", "Dent", "Crack", "Scuff", "Missing", "Old damage"];
-const LABEL_SCHEMA = z.object({ text: createRequiredLineSchema("Type a label, or tap one above.") });
+const LABEL_SCHEMA = z.object({
+	text: createRequiredLineSchema("Type a label, or tap one above."),
+});
 
 export function LabelSheet({ isOpen, onAdd, onClose }) {
 	return (
-		<Sheet isOpen={isOpen} onClose={onClose} title="Add a label" subtitle="Tap one or type your own">
+		<Sheet
+			isOpen={isOpen}
+			onClose={onClose}
+			title="Add a label"
+			subtitle="Tap one or type your own"
+		>
 			<LabelForm onAdd={onAdd} />
 		</Sheet>
 	);

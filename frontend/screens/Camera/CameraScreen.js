@@ -33,7 +33,11 @@ export function CameraScreen({ route }) {
 		);
 	}
 	return (
-		<MissionLoader missionId={missionId} title="Camera" loadingScreen={<DarkScreen title="Camera" />}>
+		<MissionLoader
+			missionId={missionId}
+			title="Camera"
+			loadingScreen={<DarkScreen title="Camera" />}
+		>
 			{({ mission }) =>
 				category === "paperForm" ? (
 					<PaperFormCamera mission={mission} />

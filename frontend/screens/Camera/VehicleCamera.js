@@ -30,7 +30,11 @@ const GUIDES = {
 	other: { title: "Anything else?", hint: "The scene, dashboard or belongings", icon: "images" },
 };
 
-const SILHOUETTE_FILLS = { body: OVERLAY_COLORS.text, glass: OVERLAY_COLORS.muted, trim: OVERLAY_COLORS.muted };
+const SILHOUETTE_FILLS = {
+	body: OVERLAY_COLORS.text,
+	glass: OVERLAY_COLORS.muted,
+	trim: OVERLAY_COLORS.muted,
+};
 
 /** Saves each picture at once and moves on to the next missing side, without closing. */
 export function VehicleCamera({ mission, initialCategory }) {

@@ -56,7 +56,12 @@ function Page({ media, pageIndex, isCurrent, pageWidth, position, zoom, offsetX,
 	}));
 	return (
 		<Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, pageStyle]}>
-			<View accessible role="img" aria-label={getMediaTitle(media)} style={StyleSheet.absoluteFill} />
+			<View
+				accessible
+				role="img"
+				aria-label={getMediaTitle(media)}
+				style={StyleSheet.absoluteFill}
+			/>
 			<MediaImage media={media} />
 		</Animated.View>
 	);

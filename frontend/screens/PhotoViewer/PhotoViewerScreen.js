@@ -23,7 +23,11 @@ const UPLOAD_TONES = { pending: "warning", uploaded: "success", failed: "danger"
 export function PhotoViewerScreen({ route }) {
 	const { missionId, mediaId } = route.params;
 	return (
-		<MissionLoader missionId={missionId} title="Photos" loadingScreen={<DarkScreen title="Photos" />}>
+		<MissionLoader
+			missionId={missionId}
+			title="Photos"
+			loadingScreen={<DarkScreen title="Photos" />}
+		>
 			{(missionState) => <Viewer {...missionState} initialMediaId={mediaId} />}
 		</MissionLoader>
 	);
@@ -78,7 +82,10 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 	return (
 		<DarkScreen
 			title={getMediaTitle(media)}
-			subtitle={joinDetails(`${index + 1} of ${items.length}`, formatDayAndTime(media.createdAt, now))}
+			subtitle={joinDetails(
+				`${index + 1} of ${items.length}`,
+				formatDayAndTime(media.createdAt, now),
+			)}
 			trailing={
 				canRecord && (
 					<IconButton

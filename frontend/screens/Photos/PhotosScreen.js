@@ -46,7 +46,9 @@ function Gallery({ mission, canRecord }) {
 	const missingCount = countMissingPhotos(mission);
 	const [nextSide] = missingCount > 0 ? getMissingSides(mission) : [];
 	const canCapture =
-		canRecord && !camera.isRefused && hasRoomForMedia(mission, { kind: "photo", category: "damage" });
+		canRecord &&
+		!camera.isRefused &&
+		hasRoomForMedia(mission, { kind: "photo", category: "damage" });
 
 	function openCamera(category) {
 		navigation.navigate("Camera", { missionId: mission.id, category });
@@ -65,7 +67,10 @@ function Gallery({ mission, canRecord }) {
 		if (camera.isRefused) {
 			return {
 				primary: { label: "Open Settings", onPress: camera.openSettings },
-				secondary: camera.permission === "denied" && { label: "Ask again", onPress: camera.request },
+				secondary: camera.permission === "denied" && {
+					label: "Ask again",
+					onPress: camera.request,
+				},
 			};
 		}
 		return {
@@ -78,7 +83,10 @@ function Gallery({ mission, canRecord }) {
 	return (
 		<Screen
 			title="Photos"
-			subtitle={joinDetails(mission.vehicle.plate, `${mission.media.length} of ${LIMITS.mediaCount}`)}
+			subtitle={joinDetails(
+				mission.vehicle.plate,
+				`${mission.media.length} of ${LIMITS.mediaCount}`,
+			)}
 			trailing={
 				<Badge
 					icon={missingCount > 0 ? "camera" : "checkmark"}

@@ -54,5 +54,10 @@ const styles = StyleSheet.create({
 	},
 	titles: { flex: 1 },
 	body: { flex: 1, overflow: "hidden" },
-	footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+	footer: {
+		gap: SPACING.sm,
+		padding: SPACING.lg,
+		paddingTop: SPACING.sm,
+		paddingBottom: SPACING.md,
+	},
 });
