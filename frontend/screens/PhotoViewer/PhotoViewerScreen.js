@@ -38,13 +38,18 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 	const { modules } = useSession();
 	const mediaService = useUserServices().media;
 	const now = useNow();
-	const [currentId, setCurrentId] = useState(initialMediaId);
 	const [mediaToDelete, setMediaToDelete] = useState(null);
 	const items = listGalleryMedia(mission);
-	const index = Math.max(
-		0,
-		items.findIndex(({ id }) => id === currentId),
-	);
+	const [selection, setSelection] = useState(() => ({
+		id: initialMediaId,
+		index: Math.max(
+			0,
+			items.findIndex(({ id }) => id === initialMediaId),
+		),
+	}));
+	// The ID keeps the picture when a sync adds others; the index gives its successor once it is deleted.
+	const foundIndex = items.findIndex(({ id }) => id === selection.id);
+	const index = foundIndex === -1 ? Math.min(selection.index, items.length - 1) : foundIndex;
 	const media = items[index];
 
 	const deletion = useAction(async () => {
@@ -52,13 +57,11 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 		setMediaToDelete(null);
 		if (items.length === 1) {
 			navigation.goBack();
-		} else {
-			showPage(index === items.length - 1 ? index - 1 : index + 1);
 		}
 	});
 
 	function showPage(pageIndex) {
-		setCurrentId(items[pageIndex].id);
+		setSelection({ id: items[pageIndex].id, index: pageIndex });
 	}
 
 	function getEditAction() {
