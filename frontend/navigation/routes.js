@@ -1,8 +1,18 @@
+import { AnnotationScreen } from "../screens/AnnotationScreen.js";
+import { CameraScreen } from "../screens/Camera/CameraScreen.js";
 import { DashboardScreen } from "../screens/Dashboard/DashboardScreen.js";
 import { MissionDetailScreen } from "../screens/MissionDetail/MissionDetailScreen.js";
+import { PhotosScreen } from "../screens/Photos/PhotosScreen.js";
+import { PhotoViewerScreen } from "../screens/PhotoViewer/PhotoViewerScreen.js";
 import { SettingsScreen } from "../screens/Settings/SettingsScreen.js";
+import { SignaturePadScreen } from "../screens/SignaturePadScreen.js";
+import { SignaturesScreen } from "../screens/SignaturesScreen.js";
 import { SignInScreen } from "../screens/SignInScreen.js";
+import { SketchScreen } from "../screens/SketchScreen.js";
 import { SyncQueueScreen } from "../screens/SyncQueue/SyncQueueScreen.js";
+
+// On iOS the back swipe can start anywhere on the screen, where it would take a stroke or a page turn.
+const NO_BACK_SWIPE = { gestureEnabled: false };
 
 /** The first route of each list is the initial screen. */
 export const SIGNED_OUT_ROUTES = [{ name: "SignIn", component: SignInScreen }];
@@ -14,6 +24,18 @@ export const SIGNED_OUT_ROUTES = [{ name: "SignIn", component: SignInScreen }];
 export const SIGNED_IN_ROUTES = [
 	{ name: "Dashboard", component: DashboardScreen },
 	{ name: "MissionDetail", component: MissionDetailScreen },
+	{ name: "Photos", component: PhotosScreen },
+	{ name: "Camera", component: CameraScreen },
+	{ name: "PhotoViewer", component: PhotoViewerScreen, options: NO_BACK_SWIPE },
+	{ name: "Annotation", component: AnnotationScreen, options: NO_BACK_SWIPE },
+	{
+		name: "Sketch",
+		component: SketchScreen,
+		options: NO_BACK_SWIPE,
+		isAllowed: ({ modules }) => modules.sketches,
+	},
+	{ name: "Signatures", component: SignaturesScreen },
+	{ name: "SignaturePad", component: SignaturePadScreen, options: NO_BACK_SWIPE },
 	{ name: "Settings", component: SettingsScreen },
 	{ name: "SyncQueue", component: SyncQueueScreen },
 ];
