@@ -14,11 +14,26 @@ export const CHECKLIST_ITEMS = [
 	{ name: "lightsAndHeightChecked", label: "Lights and height checked" },
 ];
 
-/** One table per type drives the form, its validation, the finish requirements and the PDFs. */
+/**
+ * One table per type drives the form, its validation, the finish requirements and the PDFs.
+ * Fields with the same `section` share a card. `isPickupCondition` puts one on the pickup record.
+ */
 export const STEP_FIELDS = {
 	repair: [
-		{ name: "diagnosis", label: "Diagnosis", control: "paragraph", isRequired: true },
-		{ name: "actionTaken", label: "Action taken", control: "paragraph", isRequired: true },
+		{
+			name: "diagnosis",
+			label: "Diagnosis",
+			control: "paragraph",
+			isRequired: true,
+			placeholder: "What was wrong?",
+		},
+		{
+			name: "actionTaken",
+			label: "Action taken",
+			control: "paragraph",
+			isRequired: true,
+			placeholder: "What did you do?",
+		},
 		{ name: "parts", label: "Parts used", control: "parts", isRequired: false },
 		{ name: "isFixed", label: "Vehicle fixed", control: "yesNo", isRequired: true },
 	],
@@ -28,6 +43,7 @@ export const STEP_FIELDS = {
 			label: "Odometer",
 			control: "odometer",
 			isRequired: true,
+			section: "At pickup",
 			isPickupCondition: true,
 		},
 		{
@@ -35,6 +51,7 @@ export const STEP_FIELDS = {
 			label: "Fuel level",
 			control: "fuelGauge",
 			isRequired: true,
+			section: "At pickup",
 			isPickupCondition: true,
 		},
 		{
@@ -45,11 +62,41 @@ export const STEP_FIELDS = {
 		},
 	],
 	redelivery: [
-		{ name: "deliveryAddress", label: "Delivery address", control: "line", isRequired: true },
-		{ name: "recipientName", label: "Recipient", control: "line", isRequired: true },
-		{ name: "deliveryOdometer", label: "Odometer", control: "odometer", isRequired: true },
+		{
+			name: "deliveryAddress",
+			label: "Delivery address",
+			control: "line",
+			isRequired: true,
+			section: "Handover",
+			icon: "location-outline",
+		},
+		{
+			name: "recipientName",
+			label: "Recipient",
+			control: "line",
+			isRequired: true,
+			section: "Handover",
+			icon: "person-outline",
+		},
+		{
+			name: "deliveryOdometer",
+			label: "Odometer",
+			control: "odometer",
+			isRequired: true,
+			section: "At delivery",
+		},
 	],
 };
+
+/** Returns the type's fields as `[{title, fields}]`. A field without a section is its own. */
+export function getStepSections(type) {
+	const fields = STEP_FIELDS[type];
+	const titles = fields.map((field) => field.section ?? field.label);
+	return [...new Set(titles)].map((title) => ({
+		title,
+		fields: fields.filter((_, index) => titles[index] === title),
+	}));
+}
 
 /** Zero and "No" are answers; blank text and an incomplete checklist are not. */
 export function isAnswered(field, value) {
@@ -70,6 +117,15 @@ export function getMissingStepFields({ type, typeData }) {
 
 export function countAnsweredItems(checklist) {
 	return CHECKLIST_ITEMS.filter((item) => checklist?.[item.name] != null).length;
+}
+
+const CHECKLIST_ANSWER_LABELS = {
+	done: { label: "Done", icon: "checkmark", tone: "success" },
+	notApplicable: { label: "Not applicable", tone: "neutral" },
+};
+
+export function getChecklistAnswerLabel(answer) {
+	return CHECKLIST_ANSWER_LABELS[answer] ?? { label: "Not recorded", tone: "warning" };
 }
 
 const FUEL_LEVEL_NAMES = { 0: "Empty", 2: "A quarter", 4: "Half", 6: "Three quarters", 8: "Full" };
@@ -97,7 +153,7 @@ export function formatStepValue(field, value, distanceUnit) {
 		case "checklist":
 			return `${countAnsweredItems(value)} of ${CHECKLIST_ITEMS.length}`;
 		case "parts":
-			return value.map((part) => `${part.quantity} × ${part.name}`).join(", ") || null;
+			return value.map((part) => `${part.quantity} × ${part.name}`).join("\n") || null;
 		default:
 			return value.trim() || null;
 	}

@@ -1,6 +1,11 @@
 import { TYPE_LABELS } from "../domain/labels.js";
 import { LIMITS } from "../domain/limits.js";
-import { CHECKLIST_ITEMS, formatStepValue, STEP_FIELDS } from "../domain/stepFields.js";
+import {
+	CHECKLIST_ITEMS,
+	formatStepValue,
+	getChecklistAnswerLabel,
+	STEP_FIELDS,
+} from "../domain/stepFields.js";
 import { html } from "./html.js";
 import {
 	renderBadge,
@@ -13,11 +18,6 @@ import {
 
 const NOT_RECORDED = "Not recorded";
 const CARD_CONTROLS = ["line", "odometer", "fuelGauge"];
-
-const CHECKLIST_BADGES = {
-	done: { label: "Done", tone: "success" },
-	notApplicable: { label: "Not applicable", tone: "neutral" },
-};
 
 function renderGauge(level) {
 	const segments = Array.from(
@@ -53,12 +53,7 @@ function renderList(label, [firstRow, ...otherRows]) {
 
 function renderChecklist(field, checklist) {
 	const rows = CHECKLIST_ITEMS.map((item) =>
-		renderRow(
-			item.label,
-			renderBadge(
-				CHECKLIST_BADGES[checklist?.[item.name]] ?? { label: NOT_RECORDED, tone: "warning" },
-			),
-		),
+		renderRow(item.label, renderBadge(getChecklistAnswerLabel(checklist?.[item.name]))),
 	);
 	return html`<div class="keep">${renderList(field.label, rows)}</div>`;
 }
