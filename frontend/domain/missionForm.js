@@ -90,21 +90,24 @@ export function createMissionFormSchema(values, initialValues = EMPTY_MISSION_FO
 	});
 }
 
+function toAssigneeId(assignee) {
+	return assignee === ASSIGNEE_NONE ? null : assignee;
+}
+
 /** Returns the `create` payload of valid form values, without `reference` and `createdAt`. */
 export function toCreatePayload(values) {
 	const { assignee, ...details } = createMissionFormSchema(values).parse(values);
-	if (assignee === ASSIGNEE_SELF) {
-		return details;
-	}
-	return { ...details, assigneeId: assignee === ASSIGNEE_NONE ? null : assignee };
+	return assignee === ASSIGNEE_SELF ? details : { ...details, assigneeId: toAssigneeId(assignee) };
 }
 
-export function toFormValues({ source, type, member, vehicle, pickup, destination, notes }) {
+export function toFormValues(mission) {
+	const { source, type, member, vehicle, pickup, destination, notes } = mission;
 	const empty = EMPTY_MISSION_FORM;
 	return {
 		...empty,
 		source,
 		type,
+		assignee: mission.status === "assigned" ? (mission.assigneeId ?? ASSIGNEE_NONE) : ASSIGNEE_SELF,
 		member: { ...empty.member, ...member },
 		vehicle: { ...empty.vehicle, ...vehicle, vin: vehicle.vin ?? "" },
 		pickup: { ...empty.pickup, ...pickup, address: formatAddress(pickup) },
@@ -139,6 +142,10 @@ export function toMissionPatch(values, initialValues) {
 	}
 	if (values.notes !== initialValues.notes && parsedValues.notes !== initialValues.notes) {
 		patch.notes = parsedValues.notes;
+	}
+	// Only a rejected creation offers this field, and its patch is merged into the `create` payload.
+	if (values.assignee !== initialValues.assignee) {
+		patch.assigneeId = toAssigneeId(values.assignee);
 	}
 	return patch;
 }

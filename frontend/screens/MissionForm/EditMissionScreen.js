@@ -1,0 +1,110 @@
+import { useEffect, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { Button } from "../../components/Button.js";
+import { DiscardSheet } from "../../components/DiscardSheet.js";
+import { EmptyState } from "../../components/EmptyState.js";
+import { MissionFallback } from "../../components/MissionFallback.js";
+import { Notice } from "../../components/Notice.js";
+import { Screen } from "../../components/Screen.js";
+import { useLeaveGuard } from "../../components/useLeaveGuard.js";
+import { useSession, useUserServices } from "../../context/SessionContext.js";
+import { useToast } from "../../context/ToastContext.js";
+import { describeError } from "../../domain/errors.js";
+import { TYPE_LABELS } from "../../domain/labels.js";
+import { toFormValues, toMissionPatch } from "../../domain/missionForm.js";
+import { isClosed } from "../../domain/status.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useMission } from "../../hooks/useMission.js";
+import { isEqual } from "../../utils/isEqual.js";
+import { joinDetails } from "../../utils/text.js";
+import { AssigneeField } from "./AssigneeField.js";
+import { MissionSections } from "./MissionSections.js";
+import { useMissionForm } from "./useMissionForm.js";
+
+const TITLE = "Edit details";
+
+/** `focusField` is a dotted path such as "member.email". */
+export function EditMissionScreen({ route, navigation }) {
+	const { missionId, focusField } = route.params;
+	const { user } = useSession();
+	const missionQuery = useMission(missionId);
+	const { mission } = missionQuery;
+	if (!mission) {
+		return <MissionFallback title={TITLE} {...missionQuery} />;
+	}
+
+	const subtitle = joinDetails(TYPE_LABELS[mission.type].label, mission.reference);
+	if (!mission.creationRejection && (isClosed(mission) || mission.isRemoved)) {
+		return (
+			<Screen title={TITLE} subtitle={subtitle}>
+				<EmptyState
+					icon="lock-closed-outline"
+					tone="neutral"
+					title="These details are locked"
+					message={describeReadOnlyReason(mission, user.id)}
+					action={{ label: "Back to the mission", onPress: navigation.goBack }}
+				/>
+			</Screen>
+		);
+	}
+	return <EditMissionForm mission={mission} subtitle={subtitle} focusField={focusField} />;
+}
+
+function EditMissionForm({ mission, subtitle, focusField }) {
+	const { missions } = useUserServices();
+	const { isDispatcher } = useSession();
+	const { showToast } = useToast();
+	// Changes are measured from the values at opening, so a field that syncs meanwhile is not sent.
+	const [storedValues] = useState(() => toFormValues(mission));
+	const [rejection] = useState(mission.creationRejection);
+	const missionForm = useMissionForm({ defaultValues: storedValues, storedValues });
+	const { control, setFocus } = missionForm.form;
+	const isChanged = useWatch({ control, compute: (values) => !isEqual(values, storedValues) });
+	const guard = useLeaveGuard(isChanged);
+	const initialField = focusField ?? rejection?.fieldErrors?.[0]?.field;
+
+	useEffect(() => {
+		if (initialField) {
+			setFocus(initialField);
+		}
+	}, [initialField, setFocus]);
+
+	async function saveChanges(values) {
+		missionForm.locator.cancel();
+		await missions.update(mission.id, toMissionPatch(values, storedValues));
+		if (isChanged || rejection) {
+			showToast(rejection ? "Mission queued again" : "Details saved");
+		}
+		guard.leave();
+	}
+
+	const saving = useAction(() => missionForm.submit(saveChanges));
+
+	return (
+		<Screen
+			title={TITLE}
+			subtitle={subtitle}
+			scrollRef={missionForm.scrollRef}
+			footer={
+				<Button
+					label={rejection ? "Save and send again" : "Save changes"}
+					isLoading={saving.isRunning}
+					onPress={saving.run}
+				/>
+			}
+		>
+			{rejection && (
+				<Notice
+					tone="danger"
+					title="This mission is only on your phone"
+					message={describeError(rejection)}
+				/>
+			)}
+			{rejection && isDispatcher && mission.status === "assigned" && (
+				<AssigneeField control={control} canChooseSelf={false} />
+			)}
+			<MissionSections missionForm={missionForm} hasVin />
+			<DiscardSheet guard={guard} noun="edit" />
+		</Screen>
+	);
+}
