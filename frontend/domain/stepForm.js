@@ -7,18 +7,23 @@ export function formatOdometerText(reading) {
 	return parseOdometer(text).value === reading ? text : String(reading);
 }
 
+function hasOneMoreDigit(longerText, shorterText) {
+	return [...longerText].some(
+		(character, index) =>
+			/\d/.test(character) &&
+			longerText.slice(0, index) + longerText.slice(index + 1) === shorterText,
+	);
+}
+
 /**
  * Returns the text to show after an edit. Adding or deleting one digit of "48,210" would leave
  * malformed groups that the user never typed, so such an edit drops the separators.
  */
 export function applyOdometerEdit(previousText, text) {
 	const { value } = parseOdometer(previousText);
-	const digits = text.replace(/\D/g, "");
 	const wasFormatted = value != null && previousText === formatOdometerText(value);
-	const lengthChange = text.length - previousText.length;
-	const isDigitEdit =
-		Math.abs(lengthChange) === 1 && digits.length - String(value).length === lengthChange;
-	return wasFormatted && isDigitEdit ? digits : text;
+	const isDigitEdit = hasOneMoreDigit(text, previousText) || hasOneMoreDigit(previousText, text);
+	return wasFormatted && isDigitEdit ? text.replace(/\D/g, "") : text;
 }
 
 /** Returns what the field's control holds for a stored `value`. */

@@ -51,7 +51,12 @@ export function SourceField({ missionForm: { form, locator } }) {
 	}
 
 	return (
-		<SegmentedControl label="Source" options={SOURCE_OPTIONS} value={value} onChange={handleChange} />
+		<SegmentedControl
+			label="Source"
+			options={SOURCE_OPTIONS}
+			value={value}
+			onChange={handleChange}
+		/>
 	);
 }
 

@@ -12,7 +12,8 @@ import { useToast } from "../../context/ToastContext.js";
 import { describeError } from "../../domain/errors.js";
 import { TYPE_LABELS } from "../../domain/labels.js";
 import { toFormValues, toMissionPatch } from "../../domain/missionForm.js";
-import { isClosed } from "../../domain/status.js";
+import { getPermissions } from "../../domain/permissions.js";
+import { describeReadOnlyReason } from "../../domain/readOnlyReason.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useMission } from "../../hooks/useMission.js";
 import { isEqual } from "../../utils/isEqual.js";
@@ -26,7 +27,7 @@ const TITLE = "Edit details";
 /** `focusField` is a dotted path such as "member.email". */
 export function EditMissionScreen({ route, navigation }) {
 	const { missionId, focusField } = route.params;
-	const { user } = useSession();
+	const session = useSession();
 	const missionQuery = useMission(missionId);
 	const { mission } = missionQuery;
 	if (!mission) {
@@ -34,14 +35,15 @@ export function EditMissionScreen({ route, navigation }) {
 	}
 
 	const subtitle = joinDetails(TYPE_LABELS[mission.type].label, mission.reference);
-	if (!mission.creationRejection && (isClosed(mission) || mission.isRemoved)) {
+	const canEdit = !mission.isRemoved && getPermissions(mission, session).canEdit;
+	if (!canEdit && !mission.creationRejection) {
 		return (
 			<Screen title={TITLE} subtitle={subtitle}>
 				<EmptyState
 					icon="lock-closed-outline"
 					tone="neutral"
 					title="These details are locked"
-					message={describeReadOnlyReason(mission, user.id)}
+					message={describeReadOnlyReason(mission, session.user.id)}
 					action={{ label: "Back to the mission", onPress: navigation.goBack }}
 				/>
 			</Screen>

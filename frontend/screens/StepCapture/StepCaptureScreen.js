@@ -4,6 +4,7 @@ import { Notice } from "../../components/Notice.js";
 import { Screen } from "../../components/Screen.js";
 import { useSession } from "../../context/SessionContext.js";
 import { formatVehicle, TYPE_LABELS } from "../../domain/labels.js";
+import { describeReadOnlyReason } from "../../domain/readOnlyReason.js";
 import { useMission } from "../../hooks/useMission.js";
 import { joinDetails } from "../../utils/text.js";
 import { GarageCard } from "./GarageCard.js";
