@@ -3,6 +3,7 @@ package app
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -12,11 +13,18 @@ import (
 	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
+	"layby/internal/account"
 	"layby/internal/auth"
 	"layby/internal/company"
 	"layby/internal/config"
+	"layby/internal/document"
 	"layby/internal/httpapi"
+	"layby/internal/mail"
+	"layby/internal/media"
 	"layby/internal/mission"
+	"layby/internal/missionfile"
+	"layby/internal/missionmail"
+	"layby/internal/storage"
 	"layby/internal/worker"
 )
 
@@ -25,6 +33,8 @@ type App struct {
 	Handler http.Handler
 	API     *httpapi.Server
 	Jobs    *worker.Worker
+
+	bucket *storage.Store
 }
 
 // New wires an instance to pool, which the caller closes after Close.
@@ -32,6 +42,14 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 	// Times reach JavaScript, which keeps milliseconds.
 	now := func() time.Time { return clock().UTC().Truncate(time.Millisecond) }
 
+	mailSender, err := mail.NewSender(settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return nil, err
+	}
+	bucket, err := storage.Open(ctx, settings.StorageURL)
+	if err != nil {
+		return nil, err
+	}
 	redisOptions, err := redis.ParseURL(settings.RedisURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
@@ -45,20 +63,32 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 	jobs.HandlePeriodic("cleanup.failedAttempts", time.Hour, limiter.DeleteExpired)
 	missions := mission.NewStore(pool, jobs, now)
 
+	authenticator := auth.NewAuthenticator(pool, companies, limiter, settings.JWTSecret, now)
+	accounts := account.NewService(pool, companies, authenticator, limiter, mailSender, jobs, settings.JWTSecret, now)
+	jobs.HandlePeriodic("cleanup.codes", time.Hour, accounts.DeleteExpiredCodes)
+
+	files := missionfile.NewCatalog(pool, bucket, now)
+	jobs.HandlePeriodic("cleanup.files", time.Hour, files.DeleteOrphans)
+	mailer := missionmail.NewMailer(companies, missions, files, mailSender, jobs)
+
 	api := &httpapi.Server{
 		Logger:        logger,
 		Now:           now,
 		Pool:          pool,
 		Redis:         redisClient,
-		Authenticator: auth.NewAuthenticator(pool, companies, limiter, settings.JWTSecret, now),
+		Authenticator: authenticator,
 		Companies:     companies,
 		Missions:      missions,
+		Accounts:      accounts,
+		Files:         files,
+		Media:         media.NewUploader(missions, files, mailer),
+		Documents:     document.NewSender(pool, missions, files, mailer, now),
 	}
 	router, err := httpapi.NewRouter(api, settings.TrustedProxies)
 	if err != nil {
 		return nil, err
 	}
-	return &App{Handler: router, API: api, Jobs: jobs}, nil
+	return &App{Handler: router, API: api, Jobs: jobs, bucket: bucket}, nil
 }
 
 // Run does the instance's background work until ctx ends.
@@ -70,5 +100,5 @@ func (a *App) Run(ctx context.Context) error {
 
 // Close releases what New opened.
 func (a *App) Close() error {
-	return a.API.Redis.Close()
+	return errors.Join(a.API.Redis.Close(), a.bucket.Close())
 }

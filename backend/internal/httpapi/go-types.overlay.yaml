@@ -93,3 +93,7 @@ actions:
     update:
       x-go-type: syncop.Result
       x-go-type-import: { path: layby/internal/syncop }
+  - target: $.components.schemas.Invitation
+    update:
+      x-go-type: account.Invitation
+      x-go-type-import: { path: layby/internal/account }

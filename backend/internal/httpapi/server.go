@@ -10,9 +10,13 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/redis/go-redis/v9"
 
+	"layby/internal/account"
 	"layby/internal/auth"
 	"layby/internal/company"
+	"layby/internal/document"
+	"layby/internal/media"
 	"layby/internal/mission"
+	"layby/internal/missionfile"
 )
 
 // Server holds what the handlers call.
@@ -26,4 +30,8 @@ type Server struct {
 	Authenticator *auth.Authenticator
 	Companies     *company.Store
 	Missions      *mission.Store
+	Accounts      *account.Service
+	Files         *missionfile.Catalog
+	Media         *media.Uploader
+	Documents     *document.Sender
 }

@@ -1,0 +1,1 @@
+DROP TABLE password_resets, invitations, document_sends, files;
