@@ -2,7 +2,7 @@ import { createServer } from "node:http";
 
 import express from "express";
 
-import { getDistanceMeters } from "../../frontend/utils/distance.js";
+import { getDistanceMeters } from "../../frontend/domain/distance.js";
 import { LEEDS_STREETS } from "./leedsStreets.js";
 import { listenOnLoopback } from "./listen.js";
 
