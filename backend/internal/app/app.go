@@ -18,13 +18,17 @@ import (
 	"layby/internal/company"
 	"layby/internal/config"
 	"layby/internal/document"
+	"layby/internal/geo"
 	"layby/internal/httpapi"
 	"layby/internal/mail"
 	"layby/internal/media"
 	"layby/internal/mission"
 	"layby/internal/missionfile"
 	"layby/internal/missionmail"
+	"layby/internal/realtime"
 	"layby/internal/storage"
+	"layby/internal/transfer"
+	"layby/internal/webhook"
 	"layby/internal/worker"
 )
 
@@ -71,6 +75,14 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 	jobs.HandlePeriodic("cleanup.files", time.Hour, files.DeleteOrphans)
 	mailer := missionmail.NewMailer(companies, missions, files, mailSender, jobs)
 
+	presence := realtime.NewPresence(pool, logger, now)
+	hub := realtime.NewHub(realtime.Options{Redis: redisClient, Logger: logger, OnActivity: presence.Record})
+	missions.AddObserver(hub.ObserveMission)
+	missions.AddObserver(webhook.NewObserver(jobs))
+	jobs.Handle(webhook.JobKind, webhook.NewSender(pool).Deliver)
+	transfers := transfer.NewService(missions, companies)
+	jobs.Handle(transfer.ExpiryJobKind, transfers.Expire)
+
 	api := &httpapi.Server{
 		Logger:        logger,
 		Now:           now,
@@ -83,6 +95,11 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 		Files:         files,
 		Media:         media.NewUploader(missions, files, mailer),
 		Documents:     document.NewSender(pool, missions, files, mailer, now),
+		Transfers:     transfers,
+		Hub:           hub,
+		Presence:      presence,
+		Geocoder:      geo.NewGeocoder(settings.NominatimURL),
+		RoadRouter:    geo.NewRouter(settings.OSRMURL),
 	}
 	router, err := httpapi.NewRouter(api, settings.TrustedProxies)
 	if err != nil {
@@ -95,10 +112,15 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 func (a *App) Run(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.Jobs.Run(ctx) })
+	group.Go(func() error {
+		a.API.Presence.Run(ctx)
+		return nil
+	})
 	return group.Wait()
 }
 
 // Close releases what New opened.
 func (a *App) Close() error {
+	a.API.Hub.Close()
 	return errors.Join(a.API.Redis.Close(), a.bucket.Close())
 }

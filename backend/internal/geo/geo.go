@@ -27,6 +27,8 @@ var (
 	ErrNoResult = errors.New("geo: no result")
 	// ErrUnavailable means that the service is not configured, not reachable or failing.
 	ErrUnavailable = errors.New("geo: service unavailable")
+	// ErrNotConfigured is the ErrUnavailable of a client without a URL.
+	ErrNotConfigured = fmt.Errorf("%w: no URL is configured", ErrUnavailable)
 )
 
 // Coordinates is a WGS 84 position in degrees.
@@ -65,7 +67,7 @@ func newServiceClient(name, baseURL string) serviceClient {
 // Its errors omit the request URL, which holds an address or a position and must not be logged.
 func (c serviceClient) getJSON(ctx context.Context, pathAndQuery string, body any) error {
 	if c.baseURL == "" {
-		return c.newUnavailableError("has no configured URL")
+		return ErrNotConfigured
 	}
 	request, err := http.NewRequestWithContext(ctx, http.MethodGet, c.baseURL+pathAndQuery, nil)
 	if err != nil {

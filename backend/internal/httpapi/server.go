@@ -14,9 +14,12 @@ import (
 	"layby/internal/auth"
 	"layby/internal/company"
 	"layby/internal/document"
+	"layby/internal/geo"
 	"layby/internal/media"
 	"layby/internal/mission"
 	"layby/internal/missionfile"
+	"layby/internal/realtime"
+	"layby/internal/transfer"
 )
 
 // Server holds what the handlers call.
@@ -34,4 +37,9 @@ type Server struct {
 	Files         *missionfile.Catalog
 	Media         *media.Uploader
 	Documents     *document.Sender
+	Transfers     *transfer.Service
+	Hub           *realtime.Hub
+	Presence      *realtime.Presence
+	Geocoder      *geo.Geocoder
+	RoadRouter    *geo.Router
 }

@@ -1,13 +1,11 @@
 package realtime_test
 
 import (
-	"cmp"
 	"io"
 	"log/slog"
 	"net"
 	"net/http"
 	"net/http/httptest"
-	"os"
 	"strings"
 	"sync"
 	"testing"
@@ -18,7 +16,9 @@ import (
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 
+	"layby/internal/company"
 	"layby/internal/realtime"
+	"layby/internal/testdb"
 )
 
 const (
@@ -28,7 +28,7 @@ const (
 
 func getRedisOptions(t *testing.T) *redis.Options {
 	t.Helper()
-	options, err := redis.ParseURL(cmp.Or(os.Getenv("REDIS_URL"), "redis://localhost:6379"))
+	options, err := redis.ParseURL(testdb.GetRedisURL())
 	require.NoError(t, err)
 	return options
 }
@@ -47,7 +47,7 @@ func startHub(t *testing.T, options realtime.Options) *realtime.Hub {
 		options.Redis = connectRedis(t, getRedisOptions(t))
 	}
 	if options.OnActivity == nil {
-		options.OnActivity = func(uuid.UUID, *realtime.Position) {}
+		options.OnActivity = func(uuid.UUID, *company.Position) {}
 	}
 	hub := realtime.NewHub(options)
 	t.Cleanup(hub.Close)

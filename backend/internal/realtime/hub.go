@@ -16,6 +16,8 @@ import (
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 	"github.com/redis/go-redis/v9"
+
+	"layby/internal/company"
 )
 
 // EventType is the type of a message from the server.
@@ -58,14 +60,14 @@ type Options struct {
 	Logger *slog.Logger
 	// OnActivity is called when a socket opens and for each frame that shows the phone is online.
 	// position is nil unless the frame has a valid one. It must not block.
-	OnActivity func(userID uuid.UUID, position *Position)
+	OnActivity func(userID uuid.UUID, position *company.Position)
 	// IdleTimeout closes a socket that sends nothing, not even a pong. The default is 55 s.
 	IdleTimeout time.Duration
 }
 
 // Hub holds the sockets of one server instance.
 type Hub struct {
-	onActivity  func(uuid.UUID, *Position)
+	onActivity  func(uuid.UUID, *company.Position)
 	idleTimeout time.Duration
 	upgrader    websocket.Upgrader
 	fanOut      *fanOut

@@ -6,17 +6,12 @@ import (
 
 	"github.com/google/uuid"
 
+	"layby/internal/company"
 	"layby/internal/geo"
 )
 
 // React Native cannot observe protocol-level pongs, so the phone's heartbeat is a JSON message.
 var pongMessage = []byte(`{"type":"pong"}`)
-
-// Position is where a phone was at a time of its own clock.
-type Position struct {
-	geo.Coordinates
-	At time.Time `json:"at"`
-}
 
 type serverMessage struct {
 	Type EventType `json:"type"`
@@ -45,7 +40,7 @@ func parseClientMessage(payload []byte) clientMessage {
 }
 
 // getPosition returns nil unless the message is a location or mission event with valid coordinates.
-func (m clientMessage) getPosition() *Position {
+func (m clientMessage) getPosition() *company.Position {
 	if m.Type != "location" && m.Type != "mission:event" {
 		return nil
 	}
@@ -56,5 +51,5 @@ func (m clientMessage) getPosition() *Position {
 	if !coordinates.IsValid() {
 		return nil
 	}
-	return &Position{Coordinates: coordinates, At: m.Data.At}
+	return &company.Position{Lat: coordinates.Lat, Lng: coordinates.Lng, At: m.Data.At}
 }

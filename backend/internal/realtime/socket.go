@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
+
+	"layby/internal/company"
 )
 
 const (
@@ -112,7 +114,7 @@ func (s *socket) dequeue() []byte {
 }
 
 // readMessages returns when the connection is closed, fails or is silent for idleTimeout.
-func (s *socket) readMessages(idleTimeout time.Duration, onActivity func(uuid.UUID, *Position)) {
+func (s *socket) readMessages(idleTimeout time.Duration, onActivity func(uuid.UUID, *company.Position)) {
 	defer func() { _ = s.connection.Close() }()
 
 	expiryTimer := time.AfterFunc(s.session.Lifetime, func() { s.close(websocket.ClosePolicyViolation) })
@@ -125,7 +127,7 @@ func (s *socket) readMessages(idleTimeout time.Duration, onActivity func(uuid.UU
 	})
 	defer pingTimer.Stop()
 
-	recordActivity := func(position *Position) {
+	recordActivity := func(position *company.Position) {
 		_ = s.connection.SetReadDeadline(time.Now().Add(idleTimeout))
 		pingTimer.Reset(pingDelay)
 		onActivity(s.session.UserID, position)

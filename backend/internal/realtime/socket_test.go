@@ -10,18 +10,15 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"layby/internal/geo"
+	"layby/internal/company"
 	"layby/internal/realtime"
 )
 
 func TestSocketReportsOnlyValidPositions(t *testing.T) {
-	position := &realtime.Position{
-		Coordinates: geo.Coordinates{Lat: 53.8, Lng: 0},
-		At:          time.Date(2027, 1, 10, 9, 0, 0, 0, time.UTC),
-	}
+	position := &company.Position{Lat: 53.8, Lng: 0, At: time.Date(2027, 1, 10, 9, 0, 0, 0, time.UTC)}
 	testCases := map[string]struct {
 		message  string
-		expected *realtime.Position
+		expected *company.Position
 	}{
 		"location":               {`{"type":"location","data":{"lat":53.8,"lng":0,"at":"2027-01-10T09:00:00Z"}}`, position},
 		"mission event":          {`{"type":"mission:event","data":{"type":"transition","lat":53.8,"lng":0,"at":"2027-01-10T09:00:00Z"}}`, position},
@@ -33,8 +30,8 @@ func TestSocketReportsOnlyValidPositions(t *testing.T) {
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			positions := make(chan *realtime.Position, 3)
-			hub := startHub(t, realtime.Options{OnActivity: func(_ uuid.UUID, actual *realtime.Position) { positions <- actual }})
+			positions := make(chan *company.Position, 3)
+			hub := startHub(t, realtime.Options{OnActivity: func(_ uuid.UUID, actual *company.Position) { positions <- actual }})
 			connection := openSocket(t, hub, newSession(uuid.New()))
 			require.Nil(t, <-positions, "opening reports activity without a position")
 
@@ -80,7 +77,7 @@ func TestSocketOutlivesIdleTimeoutWhilePingsAreAnswered(t *testing.T) {
 	activity := make(chan struct{}, 100)
 	hub := startHub(t, realtime.Options{
 		IdleTimeout: 2 * time.Second,
-		OnActivity:  func(uuid.UUID, *realtime.Position) { activity <- struct{}{} },
+		OnActivity:  func(uuid.UUID, *company.Position) { activity <- struct{}{} },
 	})
 	connection := openSocket(t, hub, newSession(uuid.New()))
 
