@@ -2,6 +2,11 @@ import { AnnotationScreen } from "../screens/AnnotationScreen.js";
 import { CameraScreen } from "../screens/Camera/CameraScreen.js";
 import { DashboardScreen } from "../screens/Dashboard/DashboardScreen.js";
 import { MissionDetailScreen } from "../screens/MissionDetail/MissionDetailScreen.js";
+import { CardChecksScreen } from "../screens/Payments/CardChecksScreen.js";
+import { PaymentDetailScreen } from "../screens/Payments/PaymentDetailScreen.js";
+import { PaymentFormScreen } from "../screens/Payments/PaymentFormScreen.js";
+import { PaymentReviewScreen } from "../screens/Payments/PaymentReviewScreen.js";
+import { PaymentsScreen } from "../screens/Payments/PaymentsScreen.js";
 import { PhotosScreen } from "../screens/Photos/PhotosScreen.js";
 import { PhotoViewerScreen } from "../screens/PhotoViewer/PhotoViewerScreen.js";
 import { SettingsScreen } from "../screens/Settings/SettingsScreen.js";
@@ -13,6 +18,10 @@ import { SyncQueueScreen } from "../screens/SyncQueue/SyncQueueScreen.js";
 
 // On iOS the back swipe can start anywhere on the screen, where it would take a stroke or a page turn.
 const NO_BACK_SWIPE = { gestureEnabled: false };
+
+function hasPaymentsModule({ modules }) {
+	return modules.payments;
+}
 
 /** The first route of each list is the initial screen. */
 export const SIGNED_OUT_ROUTES = [{ name: "SignIn", component: SignInScreen }];
@@ -36,6 +45,20 @@ export const SIGNED_IN_ROUTES = [
 	},
 	{ name: "Signatures", component: SignaturesScreen },
 	{ name: "SignaturePad", component: SignaturePadScreen, options: NO_BACK_SWIPE },
+	{ name: "Payments", component: PaymentsScreen, isAllowed: hasPaymentsModule },
+	{ name: "PaymentForm", component: PaymentFormScreen, isAllowed: hasPaymentsModule },
+	{
+		name: "PaymentReview",
+		component: PaymentReviewScreen,
+		options: NO_BACK_SWIPE,
+		isAllowed: hasPaymentsModule,
+	},
+	{ name: "PaymentDetail", component: PaymentDetailScreen, isAllowed: hasPaymentsModule },
+	{
+		name: "CardChecks",
+		component: CardChecksScreen,
+		isAllowed: ({ user }) => user.role === "admin",
+	},
 	{ name: "Settings", component: SettingsScreen },
 	{ name: "SyncQueue", component: SyncQueueScreen },
 ];
