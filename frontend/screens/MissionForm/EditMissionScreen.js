@@ -3,7 +3,6 @@ import { useWatch } from "react-hook-form";
 import { Button } from "../../components/Button.js";
 import { DiscardSheet } from "../../components/DiscardSheet.js";
 import { EmptyState } from "../../components/EmptyState.js";
-import { MissionFallback } from "../../components/MissionFallback.js";
 import { Notice } from "../../components/Notice.js";
 import { Screen } from "../../components/Screen.js";
 import { useLeaveGuard } from "../../components/useLeaveGuard.js";
@@ -13,11 +12,11 @@ import { describeError } from "../../domain/errors.js";
 import { TYPE_LABELS } from "../../domain/labels.js";
 import { toFormValues, toMissionPatch } from "../../domain/missionForm.js";
 import { getPermissions } from "../../domain/permissions.js";
-import { describeReadOnlyReason } from "../../domain/readOnlyReason.js";
+import { isClosed } from "../../domain/status.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useMission } from "../../hooks/useMission.js";
 import { isEqual } from "../../utils/isEqual.js";
 import { joinDetails } from "../../utils/text.js";
+import { MissionLoader } from "../shared/MissionLoader.js";
 import { AssigneeField } from "./AssigneeField.js";
 import { MissionSections } from "./MissionSections.js";
 import { useMissionForm } from "./useMissionForm.js";
@@ -27,13 +26,17 @@ const TITLE = "Edit details";
 /** `focusField` is a dotted path such as "member.email". */
 export function EditMissionScreen({ route, navigation }) {
 	const { missionId, focusField } = route.params;
-	const session = useSession();
-	const missionQuery = useMission(missionId);
-	const { mission } = missionQuery;
-	if (!mission) {
-		return <MissionFallback title={TITLE} {...missionQuery} />;
-	}
+	return (
+		<MissionLoader missionId={missionId} title={TITLE}>
+			{({ mission }) => (
+				<EditMission mission={mission} focusField={focusField} onBack={navigation.goBack} />
+			)}
+		</MissionLoader>
+	);
+}
 
+function EditMission({ mission, focusField, onBack }) {
+	const session = useSession();
 	const subtitle = joinDetails(TYPE_LABELS[mission.type].label, mission.reference);
 	const canEdit = !mission.isRemoved && getPermissions(mission, session).canEdit;
 	if (!canEdit && !mission.creationRejection) {
@@ -43,8 +46,10 @@ export function EditMissionScreen({ route, navigation }) {
 					icon="lock-closed-outline"
 					tone="neutral"
 					title="These details are locked"
-					message={describeReadOnlyReason(mission, session.user.id)}
-					action={{ label: "Back to the mission", onPress: navigation.goBack }}
+					message={
+						isClosed(mission) ? "The mission is closed." : "The mission is with someone else."
+					}
+					action={{ label: "Back to the mission", onPress: onBack }}
 				/>
 			</Screen>
 		);
