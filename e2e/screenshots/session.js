@@ -1,0 +1,44 @@
+import { getButton, getSyncBanner, openSettings, revokeTokens } from "../support/dashboard.js";
+import { capture, expect, signIn, test } from "../support/fixtures.js";
+
+test("sign-in", async ({ company, database, openApp }) => {
+	const { page, device } = await openApp(null);
+	await expect(getButton(page, "Sign in")).toBeVisible();
+	await capture(page, "sign-in");
+
+	await getButton(page, "Sign in").click();
+	await capture(page, "sign-in-invalid");
+
+	await page.getByRole("textbox", { name: "E-mail" }).fill(company.technician.email);
+	await page.getByLabel("Password").fill("not the password");
+	await getButton(page, "Sign in").click();
+	await expect(page.getByText("The e-mail or password is wrong.")).toBeVisible();
+	await capture(page, "sign-in-refused");
+
+	await signIn(page, company.technician);
+	await device.setOnline(false);
+	await revokeTokens(database, company.technician);
+	await device.setOnline(true);
+	await expect(page.getByText("Your session has ended")).toBeVisible();
+	await capture(page, "sign-in-expired");
+});
+
+test("settings", async ({ company, openApp }) => {
+	const { page, device } = await openApp(company.admin);
+	await expect(getSyncBanner(page)).toContainText("Synced");
+	await openSettings(page);
+	await capture(page, "settings");
+	await capture(page, "settings-account", {
+		prepare: () => page.getByText(/^Layby \d/).scrollIntoViewIfNeeded(),
+	});
+
+	await getButton(page, "Sign out").click();
+	await capture(page, "settings-sign-out");
+
+	await getButton(page, "Stay signed in").click();
+	await device.setOnline(false);
+	await page.getByRole("radio", { name: "Off duty" }).click();
+	await getButton(page, "Sign out").first().click();
+	await expect(page.getByText("1 item hasn’t been sent")).toBeVisible();
+	await capture(page, "settings-sign-out-unsent");
+});
