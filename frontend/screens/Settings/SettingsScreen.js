@@ -48,6 +48,12 @@ export function SettingsScreen({ navigation }) {
 						subtitle="Invitations, roles and their modules"
 						onPress={() => navigation.navigate("Users")}
 					/>
+					<ListRow
+						icon="card-outline"
+						title="Card checks"
+						subtitle="Card payments with no known result"
+						onPress={() => navigation.navigate("CardChecks")}
+					/>
 				</RowGroup>
 			)}
 			<RowGroup title="Account">

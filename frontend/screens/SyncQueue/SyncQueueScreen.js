@@ -14,7 +14,7 @@ import { useSyncNow } from "../../hooks/useSyncNow.js";
 import { useQueueItems, useSyncStatus } from "../../hooks/useSyncStatus.js";
 import { SPACING } from "../../theme/tokens.js";
 import { AttentionCard } from "./AttentionCard.js";
-import { DiscardSheet } from "./DiscardSheet.js";
+import { DiscardItemSheet } from "./DiscardItemSheet.js";
 import { PendingGroup } from "./PendingGroup.js";
 import { buildQueueRows } from "./queueRows.js";
 
@@ -78,7 +78,7 @@ export function SyncQueueScreen() {
 		>
 			{renderBody()}
 			{itemToDiscard && (
-				<DiscardSheet item={itemToDiscard} onClose={() => setItemToDiscard(null)} />
+				<DiscardItemSheet item={itemToDiscard} onClose={() => setItemToDiscard(null)} />
 			)}
 		</Screen>
 	);

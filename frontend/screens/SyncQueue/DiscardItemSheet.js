@@ -4,7 +4,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { joinDetails } from "../../utils/text.js";
 import { describeItemOwner } from "./queueRows.js";
 
-export function DiscardSheet({ item, onClose }) {
+export function DiscardItemSheet({ item, onClose }) {
 	const { queue } = useUserServices();
 	const discard = useAction(async () => {
 		await queue.discard(item);
