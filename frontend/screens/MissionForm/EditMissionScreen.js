@@ -12,7 +12,7 @@ import { describeError } from "../../domain/errors.js";
 import { TYPE_LABELS } from "../../domain/labels.js";
 import { toFormValues, toMissionPatch } from "../../domain/missionForm.js";
 import { getPermissions } from "../../domain/permissions.js";
-import { isClosed } from "../../domain/status.js";
+import { describeReadOnlyReason } from "../../domain/readOnlyReason.js";
 import { useAction } from "../../hooks/useAction.js";
 import { isEqual } from "../../utils/isEqual.js";
 import { joinDetails } from "../../utils/text.js";
@@ -46,9 +46,7 @@ function EditMission({ mission, focusField, onBack }) {
 					icon="lock-closed-outline"
 					tone="neutral"
 					title="These details are locked"
-					message={
-						isClosed(mission) ? "The mission is closed." : "The mission is with someone else."
-					}
+					message={describeReadOnlyReason(mission, session.user.id)}
 					action={{ label: "Back to the mission", onPress: onBack }}
 				/>
 			</Screen>
