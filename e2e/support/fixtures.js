@@ -10,7 +10,7 @@ import { createTerminalClient } from "./terminal.js";
 
 export { expect };
 export { capture } from "./capture.js";
-export { goBack, openMission, signIn } from "./phone.js";
+export { expectHeading, getButton, goBack, openMission, signIn } from "./phone.js";
 
 // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
 /* eslint no-empty-pattern: ["error", { allowObjectPatternsAsParameters: true }] */

@@ -22,10 +22,19 @@ function createDeviceClient(page) {
 	);
 }
 
+/** A string `name` must match whole. `scope` is a page or a locator. */
+export function getButton(scope, name) {
+	return scope.getByRole("button", { name, exact: true });
+}
+
+export async function expectHeading(page, name) {
+	await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
+}
+
 export async function signIn(page, { email, password }) {
 	await page.getByRole("textbox", { name: "E-mail", exact: true }).fill(email);
 	await page.getByLabel("Password", { exact: true }).fill(password);
-	await page.getByRole("button", { name: "Sign in", exact: true }).click();
+	await getButton(page, "Sign in").click();
 	await expect(page.getByRole("tab", { name: /In progress/ })).toBeVisible();
 }
 
@@ -36,7 +45,7 @@ export async function openMission(page, { reference }, tab = "In progress") {
 }
 
 export async function goBack(page) {
-	await page.getByRole("button", { name: "Back", exact: true }).click();
+	await getButton(page, "Back").click();
 }
 
 /** Opens the preview in its own browser context, which is one phone with its own storage. */

@@ -2,8 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Button } from "../../components/Button.js";
 import { ConfirmSheet } from "../../components/ConfirmSheet.js";
-import { EmptyState } from "../../components/EmptyState.js";
-import { MissionFallback } from "../../components/MissionFallback.js";
 import { Notice } from "../../components/Notice.js";
 import { Screen } from "../../components/Screen.js";
 import { SkeletonCards } from "../../components/Skeleton.js";
@@ -16,11 +14,11 @@ import {
 	isVoidable,
 } from "../../domain/payments.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useMission } from "../../hooks/useMission.js";
 import { useCardRestriction, useCardResultPolling, usePayments } from "../../hooks/usePayments.js";
 import { useIsOnline } from "../../hooks/useSyncStatus.js";
 import { useTapGuard } from "../../hooks/useTapGuard.js";
 import { joinDetails } from "../../utils/text.js";
+import { MissionLoader, UnavailableScreen } from "../shared/MissionLoader.js";
 import { PaymentFacts } from "./PaymentFacts.js";
 import { PaymentStatus } from "./PaymentStatus.js";
 import { UnresolvedNotice } from "./UnresolvedNotice.js";
@@ -31,35 +29,30 @@ const VOID_REASONS = ["Wrong amount", "Paid another way", "Entered twice"];
 /** A payment's receipt and its card-reader flow. `shouldCharge` starts the terminal on opening. */
 export function PaymentDetailScreen({ route }) {
 	const { missionId, ...params } = route.params;
-	const query = useMission(missionId);
-	return query.mission ? (
-		<PaymentLoader mission={query.mission} canRecord={query.canRecord} {...params} />
-	) : (
-		<MissionFallback title={TITLE} {...query} />
+	return (
+		<MissionLoader missionId={missionId} title={TITLE}>
+			{(state) => <PaymentLoader {...state} {...params} />}
+		</MissionLoader>
 	);
 }
 
 function PaymentLoader({ paymentId, ...detailProps }) {
 	const { payments, unresolvedPayment, isLoading } = usePayments(detailProps.mission);
 	const payment = payments.find(({ id }) => id === paymentId);
-	if (payment && !isLoading) {
+	if (isLoading) {
 		return (
-			<PaymentDetail payment={payment} unresolvedPayment={unresolvedPayment} {...detailProps} />
+			<Screen title={TITLE}>
+				<SkeletonCards count={2} />
+			</Screen>
 		);
 	}
-	return (
-		<Screen title={TITLE}>
-			{isLoading ? (
-				<SkeletonCards count={2} />
-			) : (
-				<EmptyState
-					icon="alert-circle-outline"
-					tone="warning"
-					title="Payment not recorded"
-					message="The server didn’t accept it. It’s under “Needs attention” in the sync queue."
-				/>
-			)}
-		</Screen>
+	return payment ? (
+		<PaymentDetail payment={payment} unresolvedPayment={unresolvedPayment} {...detailProps} />
+	) : (
+		<UnavailableScreen
+			title={TITLE}
+			message="This payment wasn’t accepted. It’s under “Needs attention” in the sync queue."
+		/>
 	);
 }
 

@@ -9,7 +9,6 @@ import { Chip, ChipGroup } from "../../components/Chip.js";
 import { ConfirmSheet } from "../../components/ConfirmSheet.js";
 import { FormField } from "../../components/FormField.js";
 import { IconButton } from "../../components/IconButton.js";
-import { MissionFallback } from "../../components/MissionFallback.js";
 import { Notice } from "../../components/Notice.js";
 import { PickerField } from "../../components/PickerField.js";
 import { Screen } from "../../components/Screen.js";
@@ -24,10 +23,11 @@ import {
 	PAYMENT_REASONS,
 } from "../../domain/paymentForm.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useMission } from "../../hooks/useMission.js";
+import { useAutosave } from "../../hooks/useAutosave.js";
 import { useCardRestriction, usePayments } from "../../hooks/usePayments.js";
 import { TYPOGRAPHY } from "../../theme/tokens.js";
 import { joinDetails } from "../../utils/text.js";
+import { MissionLoader } from "../shared/MissionLoader.js";
 import { UnresolvedNotice } from "./UnresolvedNotice.js";
 
 const TITLE = "New payment";
@@ -39,11 +39,10 @@ const METHOD_OPTIONS = Object.entries(PAYMENT_METHOD_LABELS).map(([value, option
 }));
 
 export function PaymentFormScreen({ route }) {
-	const query = useMission(route.params.missionId);
-	return query.mission ? (
-		<DraftLoader mission={query.mission} />
-	) : (
-		<MissionFallback title={TITLE} {...query} />
+	return (
+		<MissionLoader missionId={route.params.missionId} title={TITLE}>
+			{({ mission }) => <DraftLoader mission={mission} />}
+		</MissionLoader>
 	);
 }
 
@@ -61,7 +60,7 @@ function PaymentForm({ mission, draft, unresolvedPayment }) {
 	const { company } = useSession();
 	const service = useUserServices().payments;
 	const cardRestriction = useCardRestriction();
-	const [saveError, setSaveError] = useState(null);
+	const { schedule, flush, stop, error: saveError } = useAutosave();
 	const [isDiscarding, setIsDiscarding] = useState(false);
 	const { control, handleSubmit, setValue, subscribe } = useForm({
 		resolver: zodResolver(createPaymentSchema(company, cardRestriction)),
@@ -73,22 +72,24 @@ function PaymentForm({ mission, draft, unresolvedPayment }) {
 		() =>
 			subscribe({
 				formState: { values: true },
-				callback: (state) =>
-					service
-						.saveDraft(mission.id, { ...state.values })
-						.then(() => setSaveError(null), setSaveError),
+				callback: (state) => schedule(() => service.saveDraft(mission.id, state.values)),
 			}),
-		[subscribe, service, mission.id],
+		[subscribe, schedule, service, mission.id],
 	);
 
 	const discard = useAction(async () => {
+		stop();
 		await service.removeDraft(mission.id);
 		setIsDiscarding(false);
 		navigation.goBack();
 	});
-	const review = handleSubmit((terms) =>
-		navigation.navigate("PaymentReview", { missionId: mission.id, terms }),
-	);
+	const review = handleSubmit(async (terms) => {
+		// Validation deletes the draft, so no save may still be pending by then.
+		const error = await flush();
+		if (!error) {
+			navigation.navigate("PaymentReview", { missionId: mission.id, terms });
+		}
+	});
 
 	return (
 		<Screen

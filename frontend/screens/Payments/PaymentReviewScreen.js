@@ -6,7 +6,6 @@ import { Card } from "../../components/Card.js";
 import { DiscardSheet } from "../../components/DiscardSheet.js";
 import { SignaturePad } from "../../components/drawing/SignaturePad.js";
 import { IconTile } from "../../components/IconTile.js";
-import { MissionFallback } from "../../components/MissionFallback.js";
 import { Screen } from "../../components/Screen.js";
 import { Text } from "../../components/Text.js";
 import { useLeaveGuard } from "../../components/useLeaveGuard.js";
@@ -15,9 +14,9 @@ import { useSession, useUserServices } from "../../context/SessionContext.js";
 import { PAYMENT_METHOD_LABELS } from "../../domain/labels.js";
 import { formatPaymentAmount } from "../../domain/payments.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useMission } from "../../hooks/useMission.js";
 import { SPACING } from "../../theme/tokens.js";
 import { joinDetails } from "../../utils/text.js";
+import { MissionLoader } from "../shared/MissionLoader.js";
 
 const TITLE = "Check and sign";
 const ENTRY_ROUTE_NAMES = ["PaymentForm", "PaymentReview"];
@@ -25,11 +24,12 @@ const ENTRY_ROUTE_NAMES = ["PaymentForm", "PaymentReview"];
 /** The member's view of `route.params.terms`. A signature never outlives the terms that it is for. */
 export function PaymentReviewScreen({ route }) {
 	const { missionId, terms } = route.params;
-	const query = useMission(missionId);
-	return query.mission ? (
-		<PaymentReview key={JSON.stringify(terms)} mission={query.mission} terms={terms} />
-	) : (
-		<MissionFallback title={TITLE} {...query} />
+	return (
+		<MissionLoader missionId={missionId} title={TITLE}>
+			{({ mission }) => (
+				<PaymentReview key={JSON.stringify(terms)} mission={mission} terms={terms} />
+			)}
+		</MissionLoader>
 	);
 }
 

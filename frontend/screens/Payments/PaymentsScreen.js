@@ -3,24 +3,27 @@ import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { EmptyState } from "../../components/EmptyState.js";
-import { MissionFallback } from "../../components/MissionFallback.js";
 import { Screen } from "../../components/Screen.js";
 import { Text } from "../../components/Text.js";
 import { useSession } from "../../context/SessionContext.js";
 import { formatMoney } from "../../domain/money.js";
 import { formatCollectedTotal } from "../../domain/payments.js";
-import { useMission } from "../../hooks/useMission.js";
 import { usePayments } from "../../hooks/usePayments.js";
 import { SPACING } from "../../theme/tokens.js";
 import { joinDetails } from "../../utils/text.js";
+import { MissionLoader } from "../shared/MissionLoader.js";
+import { ReadOnlyNotice } from "../shared/ReadOnlyNotice.js";
 import { PaymentRows } from "./PaymentRows.js";
 import { UnresolvedNotice } from "./UnresolvedNotice.js";
 
 const TITLE = "Payments";
 
 export function PaymentsScreen({ route }) {
-	const query = useMission(route.params.missionId);
-	return query.mission ? <Payments {...query} /> : <MissionFallback title={TITLE} {...query} />;
+	return (
+		<MissionLoader missionId={route.params.missionId} title={TITLE}>
+			{(state) => <Payments {...state} />}
+		</MissionLoader>
+	);
 }
 
 function Payments({ mission, canRecord }) {
@@ -58,6 +61,7 @@ function Payments({ mission, canRecord }) {
 			)}
 			{!isEmpty && (
 				<>
+					{!canRecord && <ReadOnlyNotice mission={mission} />}
 					<Card title="Collected" style={styles.total}>
 						<Text variant="display">
 							{formatCollectedTotal(payments) ||

@@ -1,0 +1,28 @@
+import { drawSignature } from "./evidence.js";
+import { expectHeading, getButton, openMission } from "./fixtures.js";
+
+export async function openPayments(page, mission) {
+	await openMission(page, mission);
+	await getButton(page, /^\W*Payment/).click();
+	await expectHeading(page, "Payments");
+}
+
+export async function fillPaymentForm(page, { amount = "45.00", method, reason = "Call-out fee" }) {
+	await page.getByRole("textbox", { name: "Amount" }).fill(amount);
+	await page.getByRole("combobox", { name: "Payment method" }).selectOption({ label: method });
+	await page.getByRole("textbox", { name: "Reason" }).fill(reason);
+}
+
+/** Goes from the Payments screen to the member's review. */
+export async function reviewPayment(page, fields) {
+	await getButton(page, "Take a payment").click();
+	await fillPaymentForm(page, fields);
+	await getButton(page, "Review with the member").click();
+	await expectHeading(page, "Check and sign");
+}
+
+export async function takePayment(page, fields) {
+	await reviewPayment(page, fields);
+	await drawSignature(page);
+	await getButton(page, "Validate payment").click();
+}
