@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { waitUntil } from "../../dev/stack/waitUntil.js";
 import { SIGNER_LABELS } from "../../frontend/domain/labels.js";
 import { VEHICLE_SIDES } from "../../frontend/domain/media.js";
 
@@ -77,4 +78,31 @@ export async function collectSignature(page, signer, name) {
 	await getButton(page, "Confirm signature").click();
 	await expect(getButton(page, `${SIGNER_LABELS[signer]}: sign again`)).toBeVisible();
 	await getButton(page, "Back").click();
+}
+
+/** Returns the stored shapes that are drawn inside `locator`. */
+export function getShapePaths(locator) {
+	return locator.getByTestId("shape-layer").locator("path");
+}
+
+/** Takes one photo from the Photos screen and returns to it. */
+export async function takeDamagePhoto(page) {
+	await page.getByRole("button", { name: /^Damage Photograph/ }).click();
+	await getButton(page, "Take photo").click();
+	await expect(getButton(page, "Retake damage photo")).toBeEnabled();
+	await getButton(page, "Done").click();
+}
+
+/** Opens the annotation editor from the Photos screen. `title` is, for example, "Front photo". */
+export async function openAnnotationEditor(page, title) {
+	await page.getByRole("button", { name: `${title},` }).click();
+	await getButton(page, "Annotate").click();
+}
+
+/** Returns the platform's first uploaded media record that satisfies `isMatch`, once there is one. */
+export function waitForUpload(platform, mission, isMatch) {
+	return waitUntil(`mission ${mission.reference} has a matching upload`, async () => {
+		const { media } = await platform.getMission(mission.id);
+		return media.find((item) => item.remoteKey && isMatch(item));
+	});
 }
