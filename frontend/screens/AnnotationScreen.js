@@ -1,17 +1,19 @@
 import { DiscardSheet } from "../components/DiscardSheet.js";
 import { DrawingEditor } from "../components/drawing/DrawingEditor.js";
 import { useDrawing } from "../components/drawing/useDrawing.js";
+import { EmptyState } from "../components/EmptyState.js";
+import { Screen } from "../components/Screen.js";
 import { useLeaveGuard } from "../components/useLeaveGuard.js";
 import { useUserServices } from "../context/SessionContext.js";
 import { getMediaTitle } from "../domain/gallery.js";
 import { useAction } from "../hooks/useAction.js";
 import { INK_COLORS } from "../theme/drawing.js";
 import { MediaImage } from "./shared/MediaImage.js";
-import { MissionLoader, UnavailableScreen } from "./shared/MissionLoader.js";
+import { MissionLoader } from "./shared/MissionLoader.js";
 
 const TOOLS = ["arrow", "circle", "pen", "text", "eraser"];
 
-export function AnnotationScreen({ route }) {
+export function AnnotationScreen({ route, navigation }) {
 	const { missionId, mediaId } = route.params;
 	return (
 		<MissionLoader missionId={missionId} title="Annotate">
@@ -20,7 +22,13 @@ export function AnnotationScreen({ route }) {
 				return photo ? (
 					<AnnotationEditor photo={photo} />
 				) : (
-					<UnavailableScreen title="Annotate" message="This photo has been deleted." />
+					<Screen title="Annotate">
+						<EmptyState
+							icon="image-outline"
+							title="This photo has been deleted"
+							action={{ label: "Go back", onPress: navigation.goBack }}
+						/>
+					</Screen>
 				);
 			}}
 		</MissionLoader>

@@ -21,6 +21,7 @@ const MIN_POINT_DISTANCE = 1.5;
  */
 export function StrokeInput({ brush, imageSize, scale, isEnabled, onStroke }) {
 	const liveStroke = useSharedValue(null);
+	const isDrawing = useSharedValue(false);
 	const startedCount = useSharedValue(0);
 	const renderedCount = useSharedValue(0);
 	const [finishedCount, setFinishedCount] = useState(0);
@@ -37,10 +38,9 @@ export function StrokeInput({ brush, imageSize, scale, isEnabled, onStroke }) {
 
 	function addPoint(event) {
 		"worklet";
-		const stroke = liveStroke.get();
-		if (stroke !== null) {
+		if (isDrawing.get()) {
 			const point = toImagePoint(event, scale, imageSize);
-			liveStroke.set(extendStroke(stroke, point, MIN_POINT_DISTANCE / scale));
+			liveStroke.set(extendStroke(liveStroke.get(), point, MIN_POINT_DISTANCE / scale));
 		}
 	}
 
@@ -54,12 +54,14 @@ export function StrokeInput({ brush, imageSize, scale, isEnabled, onStroke }) {
 			"worklet";
 			liveStroke.set(startStroke(brush, toImagePoint(event, scale, imageSize)));
 			startedCount.set(startedCount.get() + 1);
+			isDrawing.set(true);
 		})
 		.onStart(addPoint)
 		.onUpdate(addPoint)
 		.onFinalize(() => {
 			"worklet";
-			if (startedCount.get() > renderedCount.get()) {
+			if (isDrawing.get()) {
+				isDrawing.set(false);
 				scheduleOnRN(finishStroke, liveStroke.get(), startedCount.get());
 			}
 		});
