@@ -1,7 +1,6 @@
 import {
 	dragThrough,
 	drawWithTool,
-	getButton,
 	getCanvas,
 	getShapePaths,
 	openAnnotationEditor,
@@ -11,7 +10,7 @@ import {
 	waitForUpload,
 } from "./support/evidence.js";
 import { test } from "./support/evidenceFixtures.js";
-import { expect, goBack, openMission } from "./support/fixtures.js";
+import { expect, getButton, goBack, openMission } from "./support/fixtures.js";
 import { createRotatedJpeg, inspectImage } from "./support/testImages.js";
 
 async function restartOnPhotos(page, mission) {

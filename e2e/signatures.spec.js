@@ -3,7 +3,6 @@ import {
 	collectSignature,
 	dragThrough,
 	drawSignature,
-	getButton,
 	getCanvas,
 	getShapePaths,
 	openSignaturePad,
@@ -11,7 +10,7 @@ import {
 	waitForUpload,
 } from "./support/evidence.js";
 import { test } from "./support/evidenceFixtures.js";
-import { expect, goBack } from "./support/fixtures.js";
+import { expect, getButton, goBack } from "./support/fixtures.js";
 
 async function openMemberPad(page) {
 	await openSignatures(page);

@@ -1,7 +1,6 @@
 import {
 	drawSignature,
 	drawWithTool,
-	getButton,
 	openAnnotationEditor,
 	openPhotos,
 	openSignaturePad,
@@ -9,7 +8,7 @@ import {
 	takeDamagePhoto,
 } from "../support/evidence.js";
 import { test } from "../support/evidenceFixtures.js";
-import { capture, expect, goBack, openMission } from "../support/fixtures.js";
+import { capture, expect, getButton, goBack, openMission } from "../support/fixtures.js";
 
 async function scrollToEnd(page) {
 	await page.mouse.move(180, 320);

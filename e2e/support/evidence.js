@@ -1,17 +1,13 @@
-import { expect } from "@playwright/test";
 import { waitUntil } from "../../dev/stack/waitUntil.js";
 import { SIGNER_LABELS } from "../../frontend/domain/labels.js";
 import { VEHICLE_SIDES } from "../../frontend/domain/media.js";
+import { expect, getButton } from "./fixtures.js";
 
 const SIGNATURE_POINTS = Array.from({ length: 49 }, (_, index) => {
 	const angle = index * 0.62;
 	const height = 0.24 * Math.exp(-index / 26);
 	return [0.16 + index * 0.0135 + 0.045 * Math.cos(angle), 0.48 + height * Math.sin(angle)];
 });
-
-export function getButton(page, name) {
-	return page.getByRole("button", { name, exact: true });
-}
 
 export function getCanvas(page) {
 	return page.getByRole("img", { name: /^(Drawing area|Signature pad)$/ });

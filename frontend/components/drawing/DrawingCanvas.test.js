@@ -12,7 +12,7 @@ function Canvas({ savedShapes, onShapes }) {
 	return <DrawingCanvas {...drawing} onStroke={drawing.addStroke} />;
 }
 
-function renderCanvas(savedShapes = []) {
+async function renderCanvas(savedShapes = []) {
 	const onRender = jest.fn();
 	const onShapes = jest.fn();
 	render(
@@ -22,14 +22,16 @@ function renderCanvas(savedShapes = []) {
 			</Profiler>
 		</GestureHandlerRootView>,
 	);
-	setCanvasSize(300, 400);
+	await setCanvasSize(300, 400);
 	onRender.mockClear();
 	return { onRender, getShapes: () => onShapes.mock.lastCall[0] };
 }
 
 test("renders once for a 2,000-point stroke over 200 others", async () => {
 	const shape = { tool: "pen", color: "#FF0000", size: 11, path: "M0 0L10 10" };
-	const { onRender, getShapes } = renderCanvas(Array.from({ length: 200 }, () => ({ ...shape })));
+	const { onRender, getShapes } = await renderCanvas(
+		Array.from({ length: 200 }, () => ({ ...shape })),
+	);
 
 	await drawStroke(Array.from({ length: 2000 }, (_, index) => [(index * 7) % 300, index / 5]));
 
@@ -38,13 +40,13 @@ test("renders once for a 2,000-point stroke over 200 others", async () => {
 });
 
 test("stores the same shape whatever the size of the view", async () => {
-	const { getShapes } = renderCanvas();
+	const { getShapes } = await renderCanvas();
 	await drawStroke([
 		[30, 40],
 		[150, 100],
 	]);
 
-	setCanvasSize(900, 800);
+	await setCanvasSize(900, 800);
 	await drawStroke([
 		[60, 80],
 		[300, 200],
