@@ -73,6 +73,13 @@ func (s *Server) AddInstance() *Server {
 	return newInstance(s.t, s.settings, s.Clock)
 }
 
+// ForTest returns the same instance for use in a subtest, to which it reports failures.
+func (s *Server) ForTest(t testing.TB) *Server {
+	view := *s
+	view.t = t
+	return &view
+}
+
 func newInstance(t testing.TB, settings config.Config, clock *Clock) *Server {
 	t.Helper()
 	logs := &logBuffer{}

@@ -27,6 +27,7 @@ import (
 	"layby/internal/missionmail"
 	"layby/internal/realtime"
 	"layby/internal/storage"
+	"layby/internal/syncop"
 	"layby/internal/transfer"
 	"layby/internal/webhook"
 	"layby/internal/worker"
@@ -66,6 +67,7 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 	limiter := auth.NewAttemptLimiter(pool, now)
 	jobs.HandlePeriodic("cleanup.failedAttempts", time.Hour, limiter.DeleteExpired)
 	missions := mission.NewStore(pool, jobs, now)
+	operations := syncop.NewProcessor(pool, missions, companies, logger)
 
 	authenticator := auth.NewAuthenticator(pool, companies, limiter, settings.JWTSecret, now)
 	accounts := account.NewService(pool, companies, authenticator, limiter, mailSender, jobs, settings.JWTSecret, now)
@@ -91,6 +93,7 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 		Authenticator: authenticator,
 		Companies:     companies,
 		Missions:      missions,
+		Operations:    operations,
 		Accounts:      accounts,
 		Files:         files,
 		Media:         media.NewUploader(missions, files, mailer),

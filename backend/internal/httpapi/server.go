@@ -19,6 +19,7 @@ import (
 	"layby/internal/mission"
 	"layby/internal/missionfile"
 	"layby/internal/realtime"
+	"layby/internal/syncop"
 	"layby/internal/transfer"
 )
 
@@ -33,6 +34,7 @@ type Server struct {
 	Authenticator *auth.Authenticator
 	Companies     *company.Store
 	Missions      *mission.Store
+	Operations    *syncop.Processor
 	Accounts      *account.Service
 	Files         *missionfile.Catalog
 	Media         *media.Uploader

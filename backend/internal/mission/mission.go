@@ -160,6 +160,11 @@ func (m *Mission) FindPayment(id uuid.UUID) *Payment {
 	return findElement(m.Payments, func(payment Payment) bool { return payment.ID == id })
 }
 
+// FindPaymentBySignature returns the payment that a media record validates, or nil.
+func (m *Mission) FindPaymentBySignature(mediaID uuid.UUID) *Payment {
+	return findElement(m.Payments, func(payment Payment) bool { return payment.MemberSignatureID == mediaID })
+}
+
 // getBusyUserID returns the assignee while the mission keeps them busy, or else uuid.Nil.
 func (m *Mission) getBusyUserID() uuid.UUID {
 	if m.AssigneeID == nil || m.ProblemReportedAt != nil || m.IsLateFor(*m.AssigneeID) {
