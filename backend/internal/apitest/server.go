@@ -16,6 +16,7 @@ import (
 
 	"layby/internal/app"
 	"layby/internal/config"
+	"layby/internal/mail/mailtest"
 	"layby/internal/testdb"
 )
 
@@ -40,6 +41,7 @@ type Server struct {
 	URL   string
 	Pool  *pgxpool.Pool
 	Clock *Clock
+	Inbox *mailtest.Server
 
 	t        testing.TB
 	settings config.Config
@@ -49,28 +51,28 @@ type Server struct {
 // New returns a server on a new database. Each option edits the default settings.
 func New(t testing.TB, options ...func(*config.Config)) *Server {
 	t.Helper()
+	inbox := mailtest.NewServer(t)
 	settings := config.Config{
 		Database:   config.Database{DatabaseURL: testdb.Create(t)},
 		RedisURL:   testdb.GetRedisURL(),
 		JWTSecret:  "a-secret-of-thirty-two-bytes-or-more",
 		StorageURL: "file://" + t.TempDir(),
-		// The default is for tests that send no mail; the others point it at their own SMTP server.
-		SMTPURL:   "smtp://127.0.0.1:0?tls=none",
-		MailFrom:  "layby@example.com",
-		PublicURL: "https://layby.example.com",
+		SMTPURL:    inbox.URL,
+		MailFrom:   "layby@example.com",
+		PublicURL:  "https://layby.example.com",
 	}
 	for _, option := range options {
 		option(&settings)
 	}
 	clock := &Clock{}
 	clock.unixMillis.Store(time.Now().UnixMilli())
-	return newInstance(t, settings, clock)
+	return newInstance(t, settings, clock, inbox)
 }
 
 // AddInstance returns a second server that shares this one's database, Redis, storage and clock.
 func (s *Server) AddInstance() *Server {
 	s.t.Helper()
-	return newInstance(s.t, s.settings, s.Clock)
+	return newInstance(s.t, s.settings, s.Clock, s.Inbox)
 }
 
 // ForTest returns the same instance for use in a subtest, to which it reports failures.
@@ -80,7 +82,7 @@ func (s *Server) ForTest(t testing.TB) *Server {
 	return &view
 }
 
-func newInstance(t testing.TB, settings config.Config, clock *Clock) *Server {
+func newInstance(t testing.TB, settings config.Config, clock *Clock, inbox *mailtest.Server) *Server {
 	t.Helper()
 	logs := &logBuffer{}
 	t.Cleanup(func() {
@@ -95,7 +97,7 @@ func newInstance(t testing.TB, settings config.Config, clock *Clock) *Server {
 
 	listener := httptest.NewServer(instance.Handler)
 	t.Cleanup(listener.Close)
-	return &Server{App: instance, URL: listener.URL, Pool: pool, Clock: clock, t: t, settings: settings, logs: logs}
+	return &Server{App: instance, URL: listener.URL, Pool: pool, Clock: clock, Inbox: inbox, t: t, settings: settings, logs: logs}
 }
 
 // Start runs the background work until stop is called or the test ends.
