@@ -10,6 +10,7 @@ import { useMemo, useState } from "react";
 import { useSession } from "../context/SessionContext.js";
 import { useTheme } from "../context/ThemeContext.js";
 import { StartupScreen } from "../screens/StartupScreen.js";
+import { InvitationLinkListener } from "./InvitationLinkListener.js";
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from "./routes.js";
 import { SignedInOverlays } from "./SignedInOverlays.js";
 
@@ -47,6 +48,7 @@ function SessionStack() {
 					<Stack.Screen key={name} name={name} component={component} options={options} />
 				))}
 			</Stack.Navigator>
+			{isReady && <InvitationLinkListener navigationRef={navigationRef} />}
 			{isSignedIn && isReady && <SignedInOverlays navigationRef={navigationRef} />}
 		</NavigationContainer>
 	);

@@ -1,5 +1,9 @@
+import { AcceptInvitationScreen } from "../screens/Account/AcceptInvitationScreen.js";
+import { ChangePasswordScreen } from "../screens/Account/ChangePasswordScreen.js";
+import { ForgotPasswordScreen } from "../screens/Account/ForgotPasswordScreen.js";
 import { AnnotationScreen } from "../screens/AnnotationScreen.js";
 import { CameraScreen } from "../screens/Camera/CameraScreen.js";
+import { CompanySettingsScreen } from "../screens/CompanySettings/CompanySettingsScreen.js";
 import { DashboardScreen } from "../screens/Dashboard/DashboardScreen.js";
 import { MissionDetailScreen } from "../screens/MissionDetail/MissionDetailScreen.js";
 import { CardChecksScreen } from "../screens/Payments/CardChecksScreen.js";
@@ -15,6 +19,8 @@ import { SignaturesScreen } from "../screens/SignaturesScreen.js";
 import { SignInScreen } from "../screens/SignInScreen.js";
 import { SketchScreen } from "../screens/SketchScreen.js";
 import { SyncQueueScreen } from "../screens/SyncQueue/SyncQueueScreen.js";
+import { UserDetailScreen } from "../screens/Users/UserDetailScreen.js";
+import { UsersScreen } from "../screens/Users/UsersScreen.js";
 
 // On iOS the back swipe can start anywhere on the screen, where it would take a stroke or a page turn.
 const NO_BACK_SWIPE = { gestureEnabled: false };
@@ -23,8 +29,16 @@ function hasPaymentsModule({ modules }) {
 	return modules.payments;
 }
 
+function isAdministrator({ user }) {
+	return user.role === "admin";
+}
+
 /** The first route of each list is the initial screen. */
-export const SIGNED_OUT_ROUTES = [{ name: "SignIn", component: SignInScreen }];
+export const SIGNED_OUT_ROUTES = [
+	{ name: "SignIn", component: SignInScreen },
+	{ name: "ForgotPassword", component: ForgotPasswordScreen },
+	{ name: "AcceptInvitation", component: AcceptInvitationScreen },
+];
 
 /**
  * Each route is `{name, component, options?, isAllowed?(session)}`. When `isAllowed` turns false,
@@ -54,11 +68,11 @@ export const SIGNED_IN_ROUTES = [
 		isAllowed: hasPaymentsModule,
 	},
 	{ name: "PaymentDetail", component: PaymentDetailScreen, isAllowed: hasPaymentsModule },
-	{
-		name: "CardChecks",
-		component: CardChecksScreen,
-		isAllowed: ({ user }) => user.role === "admin",
-	},
+	{ name: "CardChecks", component: CardChecksScreen, isAllowed: isAdministrator },
 	{ name: "Settings", component: SettingsScreen },
 	{ name: "SyncQueue", component: SyncQueueScreen },
+	{ name: "ChangePassword", component: ChangePasswordScreen },
+	{ name: "CompanySettings", component: CompanySettingsScreen, isAllowed: isAdministrator },
+	{ name: "Users", component: UsersScreen, isAllowed: isAdministrator },
+	{ name: "UserDetail", component: UserDetailScreen, isAllowed: isAdministrator },
 ];

@@ -1,3 +1,4 @@
+import { createAccountAccessService } from "./accounts.js";
 import { createApiClient } from "./apiClient.js";
 import { createPreferences } from "./preferences.js";
 import { createSession } from "./session.js";
@@ -7,5 +8,6 @@ export function createServices(adapters) {
 	const api = createApiClient({ adapters });
 	const session = createSession({ adapters, api });
 	session.restore();
-	return { adapters, api, session, preferences: createPreferences(adapters) };
+	const accountAccess = createAccountAccessService({ adapters, api, session });
+	return { adapters, api, session, accountAccess, preferences: createPreferences(adapters) };
 }

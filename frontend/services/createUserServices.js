@@ -1,3 +1,5 @@
+import { createAccountService } from "./accounts.js";
+import { createAdministrationService } from "./administration.js";
 import { createAvailabilityService } from "./availability.js";
 import { createDocumentService } from "./documents.js";
 import { createDraftService } from "./drafts.js";
@@ -29,6 +31,8 @@ const SERVICE_FACTORIES = {
 	documents: createDocumentService,
 	payments: createPaymentService,
 	geo: createGeoService,
+	account: createAccountService,
+	administration: createAdministrationService,
 };
 
 /**
