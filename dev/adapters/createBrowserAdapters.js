@@ -1,3 +1,4 @@
+import frontendManifest from "@layby/frontend/package.json";
 import axios, { getAdapter } from "axios";
 import { del, get, keys, set } from "idb-keyval";
 import { createBrowserImages } from "./browser/browserImages.js";
@@ -69,6 +70,7 @@ export function createBrowserAdapters({ apiUrl, initialUrl }) {
 		adapters: {
 			...shared,
 			apiUrl,
+			appVersion: frontendManifest.version,
 			sqlite: createBrowserSqlite(hardware),
 			images: { resize },
 			viewCapture: { capturePng },

@@ -66,6 +66,7 @@ export function createMemoryAdapters({
 		const adapters = {
 			...shared,
 			apiUrl: apiUrl ?? UNREACHABLE_API_URL,
+			appVersion: "0.0.0",
 			httpAdapter: guard.guardFunction(shared.httpAdapter),
 			files: guard.guardMethods(shared.files),
 			tokenStorage: guard.guardMethods(shared.tokenStorage),

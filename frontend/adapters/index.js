@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { appState } from "./appState.js";
 import { camera } from "./camera.js";
@@ -28,6 +29,7 @@ export function createNativeAdapters() {
 	return {
 		apiUrl,
 		appState,
+		appVersion: Constants.expoConfig.version,
 		camera,
 		clock,
 		crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),

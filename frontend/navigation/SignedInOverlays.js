@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useServices } from "../context/ServicesContext.js";
 import { useRejectionToasts } from "../hooks/useSyncStatus.js";
 import { CancellationSheet } from "../screens/shared/CancellationSheet.js";
+import { DutyPermissionSheet } from "../screens/shared/DutyPermissionSheet.js";
 
 /** Handles what can interrupt any screen of a signed-in user. */
 export function SignedInOverlays({ navigationRef }) {
@@ -14,7 +15,12 @@ export function SignedInOverlays({ navigationRef }) {
 		[notifications, navigationRef],
 	);
 
-	return <CancellationSheet />;
+	return (
+		<>
+			<DutyPermissionSheet />
+			<CancellationSheet />
+		</>
+	);
 }
 
 // Pushing keeps the current screen, which may hold an unsaved drawing or form, one step back.

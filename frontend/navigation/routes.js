@@ -19,6 +19,7 @@ import { SignaturesScreen } from "../screens/SignaturesScreen.js";
 import { SignInScreen } from "../screens/SignInScreen.js";
 import { SketchScreen } from "../screens/SketchScreen.js";
 import { SyncQueueScreen } from "../screens/SyncQueue/SyncQueueScreen.js";
+import { TechniciansScreen } from "../screens/Technicians/TechniciansScreen.js";
 import { UserDetailScreen } from "../screens/Users/UserDetailScreen.js";
 import { UsersScreen } from "../screens/Users/UsersScreen.js";
 
@@ -69,6 +70,11 @@ export const SIGNED_IN_ROUTES = [
 	},
 	{ name: "PaymentDetail", component: PaymentDetailScreen, isAllowed: hasPaymentsModule },
 	{ name: "CardChecks", component: CardChecksScreen, isAllowed: isAdministrator },
+	{
+		name: "Technicians",
+		component: TechniciansScreen,
+		isAllowed: (session) => session.isDispatcher,
+	},
 	{ name: "Settings", component: SettingsScreen },
 	{ name: "SyncQueue", component: SyncQueueScreen },
 	{ name: "ChangePassword", component: ChangePasswordScreen },

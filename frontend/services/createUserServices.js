@@ -1,8 +1,10 @@
 import { createAccountService } from "./accounts.js";
 import { createAdministrationService } from "./administration.js";
 import { createAvailabilityService } from "./availability.js";
+import { createDispatchService } from "./dispatch.js";
 import { createDocumentService } from "./documents.js";
 import { createDraftService } from "./drafts.js";
+import { createDutyService } from "./duty.js";
 import { createGeoService } from "./geo.js";
 import { createMediaService } from "./media.js";
 import { createMediaFiles } from "./mediaFiles.js";
@@ -31,6 +33,8 @@ const SERVICE_FACTORIES = {
 	documents: createDocumentService,
 	payments: createPaymentService,
 	geo: createGeoService,
+	dispatch: createDispatchService,
+	duty: createDutyService,
 	account: createAccountService,
 	administration: createAdministrationService,
 };

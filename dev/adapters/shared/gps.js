@@ -4,7 +4,6 @@ import { createPermission } from "./permission.js";
 export function createGps(hardware, clock) {
 	const { switches } = hardware;
 	const positions = createEmitter();
-	let isTracking = false;
 
 	function isPermitted() {
 		return switches.permissions.location === "granted";
@@ -24,14 +23,14 @@ export function createGps(hardware, clock) {
 
 	function reportPosition() {
 		const position = readPosition();
-		if (isTracking && position) {
+		if (hardware.isTracking && position) {
 			positions.emit(position);
 		}
 	}
 
 	return {
 		reportPosition,
-		isTracking: () => isTracking,
+		isTracking: () => hardware.isTracking,
 		countListeners: positions.countListeners,
 		location: {
 			...createPermission(hardware, "location"),
@@ -42,11 +41,11 @@ export function createGps(hardware, clock) {
 			},
 			async startTracking() {
 				assertPermitted();
-				isTracking = true;
+				hardware.isTracking = true;
 				reportPosition();
 			},
 			async stopTracking() {
-				isTracking = false;
+				hardware.isTracking = false;
 			},
 			subscribe: positions.subscribe,
 		},

@@ -18,6 +18,8 @@ const DEFAULT_PERMISSIONS = { camera: "granted", location: "granted", notificati
 export function createHardware({ storage, switches = {}, onSwitchChange = () => {} }) {
 	const hardware = {
 		storage,
+		// The system keeps a location task registered after the app's process ends.
+		isTracking: false,
 		switches: {
 			...DEFAULT_SWITCHES,
 			...switches,
