@@ -8,6 +8,7 @@ import {
 	getVehiclePhotos,
 	REQUIRED_PHOTO_COUNT,
 } from "./media.js";
+import { getExpectedSignerName } from "./signers.js";
 import { getMissingStepFields } from "./stepFields.js";
 
 /** Returns "a", "a or b" or "a, b or c". */
@@ -76,19 +77,12 @@ export function getFinishChecklist(mission) {
 			signer,
 			icon: "create-outline",
 			title: `${SIGNER_LABELS[signer]} signature`,
-			detail: signature ? `Signed by ${signature.signerName}` : getSignerName(mission, signer),
+			detail: signature
+				? `Signed by ${signature.signerName}`
+				: getExpectedSignerName(mission, signer),
 			isComplete: signature !== null,
 		};
 	});
 	const tasks = [photoTask, getStepTask(mission), ...signatureTasks];
 	return [...tasks.filter((task) => !task.isComplete), ...tasks.filter((task) => task.isComplete)];
-}
-
-function getSignerName(mission, signer) {
-	const names = {
-		technician: mission.assigneeName,
-		member: mission.member.name,
-		garage: mission.destination?.garageName,
-	};
-	return names[signer];
 }

@@ -1,5 +1,6 @@
 import { deleteOperations, listMissionOperations } from "../database/operations.js";
 import { deleteUpload, saveUpload } from "../database/uploads.js";
+import { isWithinSizeLimit } from "../domain/drawing/drawing.js";
 import { AppError } from "../domain/errors.js";
 import { LIMITS } from "../domain/limits.js";
 import { findSignature, hasRoomForMedia } from "../domain/media.js";
@@ -137,9 +138,10 @@ function findReplacedMedia(mission, media, replacesId) {
 }
 
 function checkAnnotationSize(annotations) {
-	const byteCount = new TextEncoder().encode(JSON.stringify(annotations)).length;
-	if (byteCount > LIMITS.annotationBytes) {
-		const message = `annotations take ${byteCount} bytes; the limit is ${LIMITS.annotationBytes}`;
-		throw new AppError("annotations_too_large", message);
+	if (!isWithinSizeLimit(annotations)) {
+		throw new AppError(
+			"annotations_too_large",
+			`annotations exceed ${LIMITS.annotationBytes} bytes`,
+		);
 	}
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
-import { RowList } from "../../components/RowGroup.js";
+import { ListRow } from "../../components/ListRow.js";
+import { RowGroup, RowList } from "../../components/RowGroup.js";
 import { Sheet } from "../../components/Sheet.js";
 import { Text } from "../../components/Text.js";
 import { useUserServices } from "../../context/SessionContext.js";
@@ -8,6 +9,7 @@ import { useToast } from "../../context/ToastContext.js";
 import { getDocumentParties, toEmailPatch } from "../../domain/documents.js";
 import { getFinishChecklist } from "../../domain/tasks.js";
 import { useAction } from "../../hooks/useAction.js";
+import { usePayments } from "../../hooks/usePayments.js";
 import { useIsOnline } from "../../hooks/useSyncStatus.js";
 import { useTapGuard } from "../../hooks/useTapGuard.js";
 import { SPACING } from "../../theme/tokens.js";
@@ -17,6 +19,7 @@ import { getTaskRoute, TaskRow } from "./TaskRow.js";
 
 /** Lists what blocks Finish, or else confirms it. `onNavigate` takes the arguments of `navigate`. */
 export function FinishSheet({ mission, onNavigate, onClose }) {
+	const { warnings } = usePayments(mission);
 	const checklist = getFinishChecklist(mission);
 	const missingCount = checklist.filter((task) => !task.isComplete).length;
 
@@ -30,6 +33,20 @@ export function FinishSheet({ mission, onNavigate, onClose }) {
 				title="Finish this mission?"
 				subtitle="It can’t be changed afterwards"
 			>
+				{warnings.length > 0 && (
+					<RowGroup isInset>
+						{warnings.map(({ key, title, subtitle, route }) => (
+							<ListRow
+								key={key}
+								icon="wallet-outline"
+								tone="warning"
+								title={title}
+								subtitle={subtitle}
+								onPress={() => onNavigate(route.name, route.params)}
+							/>
+						))}
+					</RowGroup>
+				)}
 				<FinishForm mission={mission} />
 			</Sheet>
 		);

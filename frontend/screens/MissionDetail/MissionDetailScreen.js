@@ -1,9 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StatusBadge } from "../../components/Badge.js";
-import { EmptyState, ErrorState } from "../../components/EmptyState.js";
+import { MissionFallback } from "../../components/MissionFallback.js";
 import { Screen } from "../../components/Screen.js";
-import { SkeletonCards } from "../../components/Skeleton.js";
 import { useSession } from "../../context/SessionContext.js";
 import { findUnconfirmedPickup } from "../../domain/documents.js";
 import { SOURCE_LABELS, TYPE_LABELS } from "../../domain/labels.js";
@@ -14,31 +13,22 @@ import { joinDetails } from "../../utils/text.js";
 import { ArrivalSheet } from "./ArrivalSheet.js";
 import { DetailsSection } from "./DetailsSection.js";
 import { DocumentsSection } from "./DocumentsSection.js";
+import { MissionMap } from "./MissionMap.js";
 import { MissionNotices } from "./MissionNotices.js";
 import { MoreActions } from "./MoreActions.js";
 import { NextStopCard } from "./NextStopCard.js";
+import { PaymentsSection } from "./PaymentsSection.js";
 import { StepActions } from "./StepActions.js";
 import { TasksCard } from "./TasksCard.js";
 import { TimelineCard } from "./TimelineCard.js";
+import { TransferNotice } from "./TransferNotice.js";
 
-export function MissionDetailScreen({ route, navigation }) {
-	const { mission, isLoading, error, refetch } = useMission(route.params.missionId);
-	if (mission && !mission.isRemoved) {
-		return <MissionDetail mission={mission} />;
-	}
-	return (
-		<Screen title="Mission" subtitle={mission?.reference}>
-			{isLoading && <SkeletonCards />}
-			{error && <ErrorState error={error} onRetry={refetch} />}
-			{!isLoading && !error && (
-				<EmptyState
-					icon="swap-horizontal"
-					title="No longer your mission"
-					message="It is with someone else now. Anything you recorded is kept and sent."
-					action={{ label: "Back to missions", onPress: navigation.popToTop }}
-				/>
-			)}
-		</Screen>
+export function MissionDetailScreen({ route }) {
+	const { mission, ...query } = useMission(route.params.missionId);
+	return mission && !mission.isRemoved ? (
+		<MissionDetail mission={mission} />
+	) : (
+		<MissionFallback title="Mission" {...query} />
 	);
 }
 
@@ -54,6 +44,7 @@ function MissionDetail({ mission }) {
 			title={TYPE_LABELS[mission.type].label}
 			subtitle={joinDetails(mission.reference, SOURCE_LABELS[mission.source])}
 			trailing={<StatusBadge mission={mission} />}
+			hero={!mission.closedAt && <MissionMap mission={mission} path={journey?.path} />}
 			footer={
 				(permissions.canMove || permissions.canAssign) && (
 					<StepActions mission={mission} permissions={permissions} />
@@ -61,8 +52,10 @@ function MissionDetail({ mission }) {
 			}
 		>
 			<MissionNotices mission={mission} onAnswerArrival={() => setIsArrivalDismissed(false)} />
+			<TransferNotice mission={mission} />
 			<NextStopCard mission={mission} journey={journey} />
 			<TasksCard mission={mission} canRecord={permissions.canRecord} />
+			<PaymentsSection mission={mission} />
 			<DocumentsSection mission={mission} canResend={permissions.canResend} />
 			<TimelineCard mission={mission} />
 			<DetailsSection mission={mission} canEdit={permissions.canEdit} />

@@ -3,6 +3,7 @@ import { ListRow } from "../../components/ListRow.js";
 import { RowGroup } from "../../components/RowGroup.js";
 import { useIsOnline } from "../../hooks/useSyncStatus.js";
 import { ProblemSheet } from "./ProblemSheet.js";
+import { TransferSheet } from "./TransferSheet.js";
 
 export function MoreActions({ mission, permissions: { canTransfer, canReportProblem } }) {
 	const isOnline = useIsOnline();
@@ -33,6 +34,7 @@ export function MoreActions({ mission, permissions: { canTransfer, canReportProb
 					)}
 				</RowGroup>
 			)}
+			<TransferSheet mission={mission} isOpen={openSheet === "transfer"} onClose={closeSheet} />
 			<ProblemSheet mission={mission} isOpen={openSheet === "problem"} onClose={closeSheet} />
 		</>
 	);

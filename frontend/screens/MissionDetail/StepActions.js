@@ -7,6 +7,7 @@ import { useToast } from "../../context/ToastContext.js";
 import { getWorkStatus, hasDestination } from "../../domain/status.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useTapGuard } from "../../hooks/useTapGuard.js";
+import { AssignSheet } from "./AssignSheet.js";
 import { FinishSheet } from "./FinishSheet.js";
 
 /** The pinned buttons: the next step of the assignee, or a dispatcher's assignment. */
@@ -63,6 +64,7 @@ export function StepActions({ mission, permissions }) {
 				onConfirm={refuse.run}
 				onClose={closeSheet}
 			/>
+			<AssignSheet mission={mission} isOpen={openSheet === "assign"} onClose={closeSheet} />
 			{openSheet === "finish" && (
 				<FinishSheet
 					mission={mission}
