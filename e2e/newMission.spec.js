@@ -1,8 +1,7 @@
-import { expect, goBack, openMission, test } from "./support/fixtures.js";
+import { expect, getButton, goBack, openMission, test } from "./support/fixtures.js";
 import {
 	createMission,
 	fillMissionForm,
-	getButton,
 	getMissionField,
 	openNewMission,
 } from "./support/forms.js";

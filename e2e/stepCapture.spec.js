@@ -1,5 +1,5 @@
-import { expect, goBack, openMission, test as baseTest } from "./support/fixtures.js";
-import { fillStepDetails, getButton, getFuelPosition, openStepCapture } from "./support/forms.js";
+import { expect, getButton, goBack, openMission, test as baseTest } from "./support/fixtures.js";
+import { fillStepDetails, getFuelPosition, openStepCapture } from "./support/forms.js";
 
 const test = baseTest.extend({
 	/** Opens the detail of a mission of `type` that is under way. */

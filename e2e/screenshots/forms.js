@@ -1,8 +1,7 @@
-import { capture, expect, goBack, openMission, test } from "../support/fixtures.js";
+import { capture, expect, getButton, goBack, openMission, test } from "../support/fixtures.js";
 import {
 	answerStepFields,
 	fillMissionForm,
-	getButton,
 	getMissionField,
 	openNewMission,
 	openStepCapture,

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { TYPE_LABELS } from "../../frontend/domain/labels.js";
 import { CHECKLIST_ITEMS } from "../../frontend/domain/stepFields.js";
+import { expectHeading, getButton } from "./fixtures.js";
 
 const FIELD_LABELS = {
 	name: "Member’s name",
@@ -18,10 +19,6 @@ const FIELD_LABELS = {
 
 export function getMissionField(page, name) {
 	return page.getByRole("textbox", { name: FIELD_LABELS[name] });
-}
-
-export function getButton(page, name) {
-	return page.getByRole("button", { name, exact: true });
 }
 
 export async function openNewMission(page) {
@@ -61,7 +58,7 @@ export async function createMission(page, { type = "tow", ...values } = {}) {
 export async function openStepCapture(page, type) {
 	const name = TYPE_LABELS[type].detailsTitle;
 	await page.getByRole("button", { name }).click();
-	await expect(page.getByRole("heading", { name })).toBeVisible();
+	await expectHeading(page, name);
 }
 
 /** Returns the point of the fuel gauge for `level`, relative to the gauge. */
