@@ -6,6 +6,8 @@ import { CameraScreen } from "../screens/Camera/CameraScreen.js";
 import { CompanySettingsScreen } from "../screens/CompanySettings/CompanySettingsScreen.js";
 import { DashboardScreen } from "../screens/Dashboard/DashboardScreen.js";
 import { MissionDetailScreen } from "../screens/MissionDetail/MissionDetailScreen.js";
+import { EditMissionScreen } from "../screens/MissionForm/EditMissionScreen.js";
+import { NewMissionScreen } from "../screens/MissionForm/NewMissionScreen.js";
 import { CardChecksScreen } from "../screens/Payments/CardChecksScreen.js";
 import { PaymentDetailScreen } from "../screens/Payments/PaymentDetailScreen.js";
 import { PaymentFormScreen } from "../screens/Payments/PaymentFormScreen.js";
@@ -18,6 +20,7 @@ import { SignaturePadScreen } from "../screens/SignaturePadScreen.js";
 import { SignaturesScreen } from "../screens/SignaturesScreen.js";
 import { SignInScreen } from "../screens/SignInScreen.js";
 import { SketchScreen } from "../screens/SketchScreen.js";
+import { StepCaptureScreen } from "../screens/StepCapture/StepCaptureScreen.js";
 import { SyncQueueScreen } from "../screens/SyncQueue/SyncQueueScreen.js";
 import { TechniciansScreen } from "../screens/Technicians/TechniciansScreen.js";
 import { UserDetailScreen } from "../screens/Users/UserDetailScreen.js";
@@ -47,7 +50,10 @@ export const SIGNED_OUT_ROUTES = [
  */
 export const SIGNED_IN_ROUTES = [
 	{ name: "Dashboard", component: DashboardScreen },
+	{ name: "NewMission", component: NewMissionScreen },
 	{ name: "MissionDetail", component: MissionDetailScreen },
+	{ name: "EditMission", component: EditMissionScreen },
+	{ name: "StepCapture", component: StepCaptureScreen },
 	{ name: "Photos", component: PhotosScreen },
 	{ name: "Camera", component: CameraScreen },
 	{ name: "PhotoViewer", component: PhotoViewerScreen, options: NO_BACK_SWIPE },
