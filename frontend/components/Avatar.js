@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../context/ThemeContext.js";
+import { getInitials } from "../utils/initials.js";
 import { Text } from "./Text.js";
 
 /** Shows the initials of `name`. `statusTone` adds a dot, as for availability. */
@@ -30,14 +31,6 @@ export function Avatar({ name, size = 40, tone = "info", statusTone }) {
 			)}
 		</View>
 	);
-}
-
-function getInitials(name) {
-	const [first, ...others] = name
-		.trim()
-		.split(/\s+/)
-		.map((word) => Array.from(word)[0] ?? "");
-	return `${first}${others.at(-1) ?? ""}`.toUpperCase();
 }
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ import { DashboardHeader } from "./DashboardHeader.js";
 import { MissionList } from "./MissionList.js";
 import { OffDutyNotice } from "./OffDutyNotice.js";
 import { SyncBanner } from "./SyncBanner.js";
+import { TechnicianFilter } from "./TechnicianFilter.js";
 import { useSelectedTab } from "./useSelectedTab.js";
 
 export function DashboardScreen({ navigation }) {
@@ -34,7 +35,13 @@ export function DashboardScreen({ navigation }) {
 				tab={tab}
 				technician={technician}
 				counts={counts}
-				header={isDispatcher ? null : <OffDutyNotice />}
+				header={
+					isDispatcher ? (
+						<TechnicianFilter technician={technician} onChange={setSelectedTechnician} />
+					) : (
+						<OffDutyNotice />
+					)
+				}
 				onCreate={createMission}
 				onAccepted={() => setTab("inProgress")}
 			/>

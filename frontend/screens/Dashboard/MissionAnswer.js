@@ -4,20 +4,56 @@ import { ActionRow } from "../../components/ActionRow.js";
 import { RefuseSheet } from "../../components/RefuseSheet.js";
 import { useSession, useUserServices } from "../../context/SessionContext.js";
 import { useToast } from "../../context/ToastContext.js";
+import { isIncomingTransfer } from "../../domain/status.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useTransferActions } from "../../hooks/useTransferActions.js";
 import { SPACING } from "../../theme/tokens.js";
+import { TransferCountdown } from "../shared/TransferCountdown.js";
 
 /** The foot of a card whose mission waits for an answer. */
 export function MissionAnswer({ mission, onAccepted }) {
 	const { user } = useSession();
-	if (mission.status === "assigned" && mission.assigneeId === user.id) {
-		return (
-			<View style={styles.answer}>
-				<AssignmentAnswer mission={mission} onAccepted={onAccepted} />
-			</View>
-		);
+	const isAssignedToUser = mission.status === "assigned" && mission.assigneeId === user.id;
+	if (!isAssignedToUser && mission.status !== "transferring") {
+		return null;
 	}
-	return null;
+	return (
+		<View style={styles.answer}>
+			<TransferCountdown mission={mission} />
+			{isAssignedToUser && <AssignmentAnswer mission={mission} onAccepted={onAccepted} />}
+			{isIncomingTransfer(mission, user.id) && (
+				<TransferAnswer mission={mission} onAccepted={onAccepted} />
+			)}
+		</View>
+	);
+}
+
+function TransferAnswer({ mission, onAccepted }) {
+	const { accept, decline } = useTransferActions(mission);
+
+	async function acceptTransfer() {
+		if (await accept.run()) {
+			onAccepted();
+		}
+	}
+
+	return (
+		<ActionRow
+			isCompact
+			secondary={{
+				label: "Decline",
+				isLoading: decline.isRunning,
+				isDisabled: accept.isRunning,
+				onPress: decline.run,
+			}}
+			primary={{
+				label: "Accept",
+				isLoading: accept.isRunning,
+				isDisabled: decline.isRunning,
+				onPress: acceptTransfer,
+			}}
+		/>
+	);
 }
 
 function AssignmentAnswer({ mission, onAccepted }) {

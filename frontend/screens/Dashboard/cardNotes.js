@@ -1,4 +1,4 @@
-import { isClosed } from "../../domain/status.js";
+import { getPendingTransfer, isClosed, isIncomingTransfer } from "../../domain/status.js";
 import { joinDetails } from "../../utils/text.js";
 import { formatAge, formatDayAndTime } from "../../utils/time.js";
 
@@ -34,6 +34,10 @@ function getClosingNote({ status, statusReason, closedAt }, nowMs) {
 export function getCardNotes(mission, { user, isDispatcher }, nowMs) {
 	return [
 		isDispatcher && getAssigneeNote(mission, user, nowMs),
+		isIncomingTransfer(mission, user.id) && {
+			icon: "chatbubble-outline",
+			text: getPendingTransfer(mission).reason,
+		},
 		isClosed(mission) && getClosingNote(mission, nowMs),
 		!isClosed(mission) &&
 			mission.problemReportedAt && {

@@ -1,12 +1,10 @@
-import { StyleSheet, View } from "react-native";
-import { Avatar } from "../../components/Avatar.js";
 import { Card } from "../../components/Card.js";
 import { SegmentedControl } from "../../components/SegmentedControl.js";
 import { Text } from "../../components/Text.js";
 import { useSession, useUserServices } from "../../context/SessionContext.js";
-import { AVAILABILITY_LABELS, ROLE_LABELS } from "../../domain/labels.js";
+import { AVAILABILITY_LABELS } from "../../domain/labels.js";
 import { useAction } from "../../hooks/useAction.js";
-import { SPACING } from "../../theme/tokens.js";
+import { UserSummary } from "../shared/UserSummary.js";
 
 const AVAILABILITY_OPTIONS = Object.entries(AVAILABILITY_LABELS).map(([value, { label }]) => ({
 	value,
@@ -31,24 +29,7 @@ export function ProfileCard() {
 
 	return (
 		<Card>
-			<View style={styles.profile}>
-				<Avatar
-					name={user.displayName}
-					size={64}
-					statusTone={AVAILABILITY_LABELS[user.availability].tone}
-				/>
-				<View style={styles.details}>
-					<Text variant="title" numberOfLines={2}>
-						{user.displayName}
-					</Text>
-					<Text variant="label" tone="info">
-						{ROLE_LABELS[user.role]}
-					</Text>
-					<Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
-						{user.email}
-					</Text>
-				</View>
-			</View>
+			<UserSummary user={user} />
 			<SegmentedControl
 				label="Availability"
 				options={AVAILABILITY_OPTIONS}
@@ -59,8 +40,3 @@ export function ProfileCard() {
 		</Card>
 	);
 }
-
-const styles = StyleSheet.create({
-	profile: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
-	details: { flex: 1 },
-});

@@ -14,8 +14,8 @@ import { useAction } from "../../hooks/useAction.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSyncNow } from "../../hooks/useSyncNow.js";
 import { useSyncStatus } from "../../hooks/useSyncStatus.js";
-import packageManifest from "../../package.json";
 import { SPACING } from "../../theme/tokens.js";
+import { DutyPermissionNotice } from "../shared/DutyPermissionNotice.js";
 import { ProfileCard } from "./ProfileCard.js";
 import { SignOutSheet } from "./SignOutSheet.js";
 
@@ -26,12 +26,14 @@ const THEME_OPTIONS = [
 ];
 
 export function SettingsScreen({ navigation }) {
+	const { appVersion } = useServices().adapters;
 	const { user, company } = useSession();
 	const [isSigningOut, setIsSigningOut] = useState(false);
 
 	return (
 		<Screen title="Settings" subtitle={company.name}>
 			<ProfileCard />
+			<DutyPermissionNotice />
 			<SyncCard onOpenQueue={() => navigation.navigate("SyncQueue")} />
 			<ThemeCard />
 			{user.role === "admin" && (
@@ -72,7 +74,7 @@ export function SettingsScreen({ navigation }) {
 				/>
 			</RowGroup>
 			<Text variant="secondary" style={styles.version}>
-				Layby {packageManifest.version}
+				Layby {appVersion}
 			</Text>
 			<SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
 		</Screen>
