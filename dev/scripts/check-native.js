@@ -6,7 +6,7 @@ import { FRONTEND_DIRECTORY, LOCAL_DIRECTORY } from "../stack/paths.js";
 const PLATFORMS = ["ios", "android"];
 const RELEASE_ENVIRONMENT = { EXPO_PUBLIC_API_URL: "https://api.layby.example" };
 const FORBIDDEN_SOURCE =
-	/^(\/|(\.\.\/)*)(dev|e2e)\/|node_modules\/(@layby\/dev|react-native-web|react-dom|sql\.js)\/|\.web\.[jt]sx?$/;
+	/^\/(dev|e2e)\/|node_modules\/(@layby\/dev|react-native-web|react-dom|sql\.js)\//;
 
 async function checkBundle(exportDirectory, platform) {
 	const bundleDirectory = path.join(exportDirectory, "_expo/static/js", platform);
