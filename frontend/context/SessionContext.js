@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { focusManager, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { createContext, useContext, useEffect, useMemo } from "react";
 import { getEffectiveModules, isDispatcher } from "../domain/modules.js";
 import { useObservable, useServices } from "./ServicesContext.js";
@@ -39,11 +39,14 @@ export function SessionProvider({ children }) {
 }
 
 function QueryProvider({ database, children }) {
+	const { appState } = useServices().adapters;
 	const queryClient = useMemo(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }), []);
 	useEffect(
 		() => database?.subscribe(() => queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] })),
 		[database, queryClient],
 	);
+	// Background location keeps the app running, and polling queries should rest meanwhile.
+	useEffect(() => appState.subscribe((isActive) => focusManager.setFocused(isActive)), [appState]);
 	useEffect(() => () => queryClient.clear(), [queryClient]);
 	return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

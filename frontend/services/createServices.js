@@ -1,5 +1,6 @@
 import { createAccountAccessService } from "./accounts.js";
 import { createApiClient } from "./apiClient.js";
+import { stopTrackingWhenSignedOut } from "./duty.js";
 import { createPreferences } from "./preferences.js";
 import { createSession } from "./session.js";
 
@@ -7,6 +8,7 @@ import { createSession } from "./session.js";
 export function createServices(adapters) {
 	const api = createApiClient({ adapters });
 	const session = createSession({ adapters, api });
+	stopTrackingWhenSignedOut(session, adapters);
 	session.restore();
 	const accountAccess = createAccountAccessService({ adapters, api, session });
 	return { adapters, api, session, accountAccess, preferences: createPreferences(adapters) };
