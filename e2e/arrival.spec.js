@@ -1,6 +1,7 @@
 import { takeVehiclePhotos } from "./support/evidence.js";
 import { expect, goBack, openMission, test } from "./support/fixtures.js";
-import { createMission, fillStepDetails, getButton } from "./support/forms.js";
+import { createMission, fillStepDetails } from "./support/forms.js";
+import { getButton } from "./support/dashboard.js";
 import {
 	arriveAndSendRecord,
 	getDocumentCard,

@@ -1,5 +1,6 @@
 import { expect, openMission, test } from "./support/fixtures.js";
-import { createMission, getButton } from "./support/forms.js";
+import { createMission } from "./support/forms.js";
+import { getButton } from "./support/dashboard.js";
 import {
 	arriveAndSendRecord,
 	completeWork,

@@ -1,5 +1,5 @@
 import { expect, openMission, test } from "./support/fixtures.js";
-import { getButton } from "./support/forms.js";
+import { getButton } from "./support/dashboard.js";
 
 test("Navigate sets off and hands the pickup to the navigation app", async ({
 	company,

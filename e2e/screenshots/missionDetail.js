@@ -1,5 +1,5 @@
 import { capture, expect, goBack, openMission, test } from "../support/fixtures.js";
-import { getButton } from "../support/forms.js";
+import { getButton } from "../support/dashboard.js";
 import { finishMission, getDocumentCard, getSheet } from "../support/missionDetail.js";
 
 function scrollTo(locator) {

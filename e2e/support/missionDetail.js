@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 import { getRequiredSigners } from "../../frontend/domain/media.js";
 import { collectSignature, takeVehiclePhotos } from "./evidence.js";
-import { fillStepDetails, getButton } from "./forms.js";
+import { fillStepDetails } from "./forms.js";
+import { getButton } from "./dashboard.js";
 
 export function getSheet(page, name) {
 	return page.getByRole("dialog", { name });

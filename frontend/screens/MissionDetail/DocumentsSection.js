@@ -65,12 +65,12 @@ function DocumentCard({ mission, document, canResend }) {
 			/>
 			<Divider />
 			{recipients.map(({ address, party, badge }) => (
-				<View key={address} accessible style={styles.recipient}>
-					<View style={styles.address}>
+				<View key={address} accessible>
+					<View style={styles.recipient}>
 						<Text variant="label">{party}</Text>
-						<Text variant="secondary">{address}</Text>
+						<Badge {...badge} />
 					</View>
-					<Badge {...badge} />
+					<Text variant="secondary">{address}</Text>
 				</View>
 			))}
 			{recipients
@@ -100,8 +100,7 @@ function DocumentCard({ mission, document, canResend }) {
 const styles = StyleSheet.create({
 	section: { gap: SPACING.sm, marginTop: SPACING.xs },
 	heading: { minHeight: 0, paddingVertical: 0 },
-	recipient: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-	address: { flex: 1 },
+	recipient: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 	button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });
