@@ -4,7 +4,12 @@ import { runExpo } from "../stack/expo.js";
 import { FRONTEND_DIRECTORY, LOCAL_DIRECTORY } from "../stack/paths.js";
 
 const PLATFORMS = ["ios", "android"];
-const RELEASE_ENVIRONMENT = { EXPO_PUBLIC_API_URL: "https://api.layby.example" };
+// Metro caches in TMPDIR with the address inlined, so a real release build must not share it.
+const CACHE_DIRECTORY = path.join(LOCAL_DIRECTORY, "native-cache");
+const RELEASE_ENVIRONMENT = {
+	EXPO_PUBLIC_API_URL: "https://api.layby.example",
+	TMPDIR: CACHE_DIRECTORY,
+};
 const FORBIDDEN_SOURCE =
 	/^\/(dev|e2e)\/|node_modules\/(@layby\/dev|react-native-web|react-dom|sql\.js)\//;
 
@@ -43,7 +48,7 @@ async function checkPrebuild(projectDirectory) {
 }
 
 // The directory is inside the repository, so that the copy resolves the hoisted packages.
-await mkdir(LOCAL_DIRECTORY, { recursive: true });
+await mkdir(CACHE_DIRECTORY, { recursive: true });
 const temporaryDirectory = await mkdtemp(path.join(LOCAL_DIRECTORY, "native-"));
 try {
 	const exportDirectory = path.join(temporaryDirectory, "export");

@@ -32,6 +32,13 @@ export async function createCompany({ apiUrl, operator, domain, currency = "GBP"
 		),
 	);
 	await operator.setCardTerminal(users.technician.id, terminalId);
+	await users.admin.api.patch("/company", {
+		contact: {
+			address: "Unit 4, Cross Green Way, Leeds LS9 0SE",
+			phone: "0113 496 0142",
+			email: `office@${domain}`,
+		},
+	});
 
 	return {
 		id,
