@@ -7,6 +7,7 @@ import { ScreenHeader } from "../../components/ScreenHeader.js";
 import { SegmentedControl } from "../../components/SegmentedControl.js";
 import { SkeletonCards } from "../../components/Skeleton.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { useIsOnline } from "../../hooks/useSyncStatus.js";
 import { useTechnicians } from "../../hooks/useTechnicians.js";
 import { TechnicianGroups } from "../shared/TechnicianGroups.js";
 import { TechnicianMap } from "./TechnicianMap.js";
@@ -20,6 +21,7 @@ const VIEW_OPTIONS = [
 export function TechniciansScreen({ navigation }) {
 	const { map } = useServices().adapters;
 	const { data: technicians = [], error, isPending, refetch } = useTechnicians();
+	const isOnline = useIsOnline();
 	const [view, setView] = useState("list");
 	const [selectedId, setSelectedId] = useState(null);
 	const selected = technicians.find(({ id }) => id === selectedId);
@@ -51,11 +53,11 @@ export function TechniciansScreen({ navigation }) {
 		>
 			{isPending && <SkeletonCards />}
 			{error && !hasTechnicians && <ErrorState error={error} onRetry={refetch} />}
-			{error && hasTechnicians && (
+			{(error || !isOnline) && hasTechnicians && (
 				<Notice
 					tone="warning"
 					icon="cloud-offline-outline"
-					message="Not updating. This is the last news of each technician."
+					message="Not updating, so this may be out of date."
 					action={{ label: "Retry", onPress: refetch }}
 					style={isMapShown && styles.edgeToEdge}
 				/>
