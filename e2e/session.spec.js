@@ -6,7 +6,7 @@ test("refuses a wrong password inline and keeps what was typed", async ({ compan
 	const emailField = page.getByRole("textbox", { name: "E-mail" });
 
 	await emailField.fill(company.technician.email);
-	await page.getByLabel("Password").fill("not the password");
+	await page.getByLabel("Password", { exact: true }).fill("not the password");
 	await getButton(page, "Sign in").click();
 
 	await expect(page.getByRole("alert")).toContainText("The e-mail or password is wrong.");

@@ -10,7 +10,7 @@ test("sign-in", async ({ company, database, openApp }) => {
 	await capture(page, "sign-in-invalid");
 
 	await page.getByRole("textbox", { name: "E-mail" }).fill(company.technician.email);
-	await page.getByLabel("Password").fill("not the password");
+	await page.getByLabel("Password", { exact: true }).fill("not the password");
 	await getButton(page, "Sign in").click();
 	await expect(page.getByText("The e-mail or password is wrong.")).toBeVisible();
 	await capture(page, "sign-in-refused");
