@@ -1,5 +1,6 @@
 import { getButton, getSyncBanner, getTab } from "./support/dashboard.js";
-import { expect, test } from "./support/fixtures.js";
+import { expect, goBack, test } from "./support/fixtures.js";
+import { createMission } from "./support/forms.js";
 
 test("lists each mission under its tab", async ({ company, seedMission, openApp }) => {
 	const missionsByTab = {
@@ -85,4 +86,52 @@ test("filters a dispatcher's missions by technician", async ({ company, seedMiss
 	await expect(getTab(page, "In progress, 1")).toBeVisible();
 	await expect(page.getByText(shownMission.reference)).toBeVisible();
 	await expect(page.getByText(hiddenMission.reference)).toBeHidden();
+});
+
+test("opens a sheet again after its backdrop dismissed it", async ({
+	company,
+	seedMission,
+	openApp,
+}) => {
+	await seedMission({ status: "assigned" });
+	const { page } = await openApp(company.technician);
+	await getButton(page, "Refuse").click();
+	await getButton(page, "Too far away").click();
+
+	await getButton(page, "Close").click({ position: { x: 20, y: 20 } });
+	await expect(page.getByRole("dialog")).toBeHidden();
+	await getButton(page, "Refuse").click();
+
+	await expect(page.getByRole("textbox", { name: "Reason" })).toHaveValue("");
+});
+
+test("scrolls past the first page of missions", async ({ company, seedMission, openApp }) => {
+	const missionCount = 65;
+	await Promise.all(
+		Array.from({ length: missionCount - 1 }, () => seedMission({ status: "assigned" })),
+	);
+	const newestMission = await seedMission({ status: "assigned", ageMinutes: 0 });
+	const { page } = await openApp(company.technician);
+	await expect(getTab(page, `To do, ${missionCount}`)).toBeVisible();
+	await page.mouse.move(100, 500);
+
+	await expect(async () => {
+		await page.mouse.wheel(0, 5000);
+		await expect(page.getByText(newestMission.reference)).toBeInViewport({ timeout: 500 });
+	}).toPass();
+});
+
+test("returns to In progress after creating a mission", async ({
+	company,
+	seedMission,
+	openApp,
+}) => {
+	await seedMission({ status: "assigned" });
+	const { page } = await openApp(company.technician);
+	await expect(getTab(page, "To do, 1")).toHaveAttribute("aria-selected", "true");
+
+	await createMission(page);
+	await goBack(page);
+
+	await expect(getTab(page, "In progress, 1")).toHaveAttribute("aria-selected", "true");
 });

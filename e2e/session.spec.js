@@ -1,13 +1,12 @@
 import { getButton, getSyncBanner, getTab, revokeTokens, signOut } from "./support/dashboard.js";
 import { expect, signIn, test } from "./support/fixtures.js";
+import { submitSignIn } from "./support/phone.js";
 
 test("refuses a wrong password inline and keeps what was typed", async ({ company, openApp }) => {
 	const { page } = await openApp(null);
 	const emailField = page.getByRole("textbox", { name: "E-mail" });
 
-	await emailField.fill(company.technician.email);
-	await page.getByLabel("Password", { exact: true }).fill("not the password");
-	await getButton(page, "Sign in").click();
+	await submitSignIn(page, { email: company.technician.email, password: "not the password" });
 
 	await expect(page.getByRole("alert")).toContainText("The e-mail or password is wrong.");
 	await expect(emailField).toHaveValue(company.technician.email);

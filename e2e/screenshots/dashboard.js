@@ -1,6 +1,8 @@
 import { setAvailability } from "../../dev/seed/operations.js";
 import { getButton, getSyncBanner, getTab, openSettings } from "../support/dashboard.js";
 import { capture, expect, goBack, signIn, test } from "../support/fixtures.js";
+import { createMission } from "../support/forms.js";
+import { submitSignIn } from "../support/phone.js";
 
 function describeCall(name, plate, make, model, address) {
 	return { member: { name }, vehicle: { plate, make, model }, pickup: { address } };
@@ -138,4 +140,36 @@ test("sync queue", async ({ company, platform, seedMission, openApp }) => {
 
 	await getButton(page, "Discard").click();
 	await capture(page, "sync-queue-discard");
+});
+
+test("rejected creation", async ({ company, openApp }) => {
+	const { page } = await openApp(company.technician);
+	await page.route("**/sync", (route) => {
+		const { ops } = route.request().postDataJSON();
+		ops[0].payload.vehicle.plate = "";
+		return route.continue({ postData: { ops } });
+	});
+	await createMission(page);
+	await goBack(page);
+	await expect(getSyncBanner(page)).toContainText("1 needs attention");
+	await expect(page.getByText(/change needs attention/)).toBeHidden();
+	await capture(page, "dashboard-needs-attention");
+
+	await getSyncBanner(page).click();
+	await expect(getButton(page, "Correct")).toBeVisible();
+	await capture(page, "sync-queue-correct");
+});
+
+test("render failure", async ({ company, seedMission, openApp }) => {
+	await seedMission();
+	const { page } = await openApp(null);
+	await page.route(/\/missions\?/, async (route) => {
+		const response = await route.fetch();
+		const json = await response.json();
+		json.missions.forEach((mission) => (mission.vehicle = null));
+		await route.fulfill({ response, json });
+	});
+	await submitSignIn(page, company.technician);
+	await expect(page.getByText("Layby hit a problem")).toBeVisible();
+	await capture(page, "render-failure");
 });

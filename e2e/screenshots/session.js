@@ -1,5 +1,6 @@
 import { getButton, getSyncBanner, openSettings, revokeTokens } from "../support/dashboard.js";
 import { capture, expect, signIn, test } from "../support/fixtures.js";
+import { submitSignIn } from "../support/phone.js";
 
 test("sign-in", async ({ company, database, openApp }) => {
 	const { page, device } = await openApp(null);
@@ -9,9 +10,7 @@ test("sign-in", async ({ company, database, openApp }) => {
 	await getButton(page, "Sign in").click();
 	await capture(page, "sign-in-invalid");
 
-	await page.getByRole("textbox", { name: "E-mail" }).fill(company.technician.email);
-	await page.getByLabel("Password", { exact: true }).fill("not the password");
-	await getButton(page, "Sign in").click();
+	await submitSignIn(page, { email: company.technician.email, password: "not the password" });
 	await expect(page.getByText("The e-mail or password is wrong.")).toBeVisible();
 	await capture(page, "sign-in-refused");
 

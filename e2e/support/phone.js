@@ -31,10 +31,14 @@ export async function expectHeading(page, name) {
 	await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
 }
 
-export async function signIn(page, { email, password }) {
+export async function submitSignIn(page, { email, password }) {
 	await page.getByRole("textbox", { name: "E-mail", exact: true }).fill(email);
 	await page.getByLabel("Password", { exact: true }).fill(password);
 	await getButton(page, "Sign in").click();
+}
+
+export async function signIn(page, credentials) {
+	await submitSignIn(page, credentials);
 	await expect(page.getByRole("tab", { name: /In progress/ })).toBeVisible();
 }
 

@@ -16,6 +16,6 @@ export function ActionRow({ primary, secondary, isCompact }) {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-	secondary: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+	secondary: { flexGrow: 1, flexShrink: 1, minWidth: 108, paddingHorizontal: SPACING.md },
 	primary: { flexGrow: 4, flexShrink: 1, paddingHorizontal: SPACING.md },
 });

@@ -20,16 +20,25 @@ export function RowList({ children, style }) {
 	);
 }
 
-/** Rows in a card, with an optional section label above and a `note` below. */
-export function RowGroup({ title, trailing, note, isInset, children }) {
+/** Content with an optional section label above and a `note` below. */
+export function Section({ title, trailing, note, children }) {
 	return (
 		<View style={[styles.group, title && styles.titledGroup]}>
 			{title && <SectionLabel trailing={trailing}>{title}</SectionLabel>}
+			{children}
+			{note && <Text variant="secondary">{note}</Text>}
+		</View>
+	);
+}
+
+/** A Section whose content is a card of rows. */
+export function RowGroup({ isInset, children, ...sectionProps }) {
+	return (
+		<Section {...sectionProps}>
 			<Card isInset={isInset} style={styles.card}>
 				<RowList>{children}</RowList>
 			</Card>
-			{note && <Text variant="secondary">{note}</Text>}
-		</View>
+		</Section>
 	);
 }
 

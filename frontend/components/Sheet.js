@@ -87,8 +87,15 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, isDismissible = true,
 			enableBlurKeyboardOnGesture
 			keyboardBlurBehavior="restore"
 			backdropComponent={renderBackdrop}
-			backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
-			handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
+			backgroundStyle={[
+				styles.background,
+				{ backgroundColor: colors.card, borderColor: colors.border },
+			]}
+			handleIndicatorStyle={[
+				styles.handle,
+				{ backgroundColor: colors.inputBorder },
+				!isDismissible && styles.hiddenHandle,
+			]}
 			onChange={handleChange}
 			onDismiss={handleDismiss}
 		>
@@ -118,13 +125,17 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, isDismissible = true,
 
 const styles = StyleSheet.create({
 	background: {
+		borderWidth: 1,
+		borderBottomWidth: 0,
+		marginHorizontal: -1,
 		borderTopLeftRadius: RADIUS.sheet,
 		borderTopRightRadius: RADIUS.sheet,
 		borderBottomLeftRadius: 0,
 		borderBottomRightRadius: 0,
 	},
-	handle: { width: 40, height: 5 },
+	handle: { width: 40, height: 5, opacity: 0.4 },
+	hiddenHandle: { opacity: 0 },
 	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-	header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+	header: { flexDirection: "row", alignItems: "center", gap: SPACING.md, marginBottom: SPACING.xs },
 	titles: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { useTheme } from "./ThemeContext.js";
 
 const BASE_DURATION_MS = 2000;
 const DURATION_PER_CHARACTER_MS = 50;
+const BORDER_ALPHA = "55";
 
 const ToastContext = createContext(null);
 
@@ -54,7 +55,7 @@ function Toast({ message, tone }) {
 				{
 					top: insets.top + SPACING.sm,
 					backgroundColor: tones[tone].tint,
-					borderColor: tones[tone].color,
+					borderColor: `${tones[tone].color}${BORDER_ALPHA}`,
 					boxShadow: shadows.toast,
 				},
 			]}
@@ -74,10 +75,11 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		gap: SPACING.md,
 		paddingHorizontal: SPACING.lg,
-		paddingVertical: 14,
+		paddingVertical: SPACING.md,
+		minHeight: 52,
 		borderRadius: RADIUS.button,
 		borderWidth: 1,
 		pointerEvents: "none",
 	},
-	message: { ...TYPOGRAPHY.bodyStrong, flex: 1 },
+	message: { ...TYPOGRAPHY.label, flex: 1, fontSize: 15 },
 });

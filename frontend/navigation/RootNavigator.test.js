@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "../App.js";
 import { createMissionRecord, receiveMission, scriptServer } from "../testing/dispatchSamples.js";
+// Makes React Query notify inside act().
 import "../testing/renderApp.js";
 import { createProblem } from "../testing/scriptedServer.js";
 import { startPhone } from "../testing/startPhone.js";

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { EmptyState } from "../../components/EmptyState.js";
 import { SkeletonCards } from "../../components/Skeleton.js";
 import { useSyncStatus } from "../../hooks/useSyncStatus.js";
@@ -42,9 +43,14 @@ export function EmptyMissions({ tab, technician, counts, onCreate }) {
 			message={
 				isOnline
 					? "Missions from dispatch appear here. You can also create your own."
-					: "Missions from dispatch arrive once you’re back online. You can still create your own."
+					: "Dispatch can’t reach you offline. You can still create your own."
 			}
 			action={action}
+			style={styles.firstMission}
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	firstMission: { paddingVertical: 0 },
+});

@@ -11,7 +11,6 @@ import { useSession } from "../../context/SessionContext.js";
 import { TYPE_LABELS } from "../../domain/labels.js";
 import { getNextStop, getProgress, getTab } from "../../domain/status.js";
 import { SPACING } from "../../theme/tokens.js";
-import { joinDetails } from "../../utils/text.js";
 import { formatAge } from "../../utils/time.js";
 import { getCardNotes } from "./cardNotes.js";
 import { MissionAnswer } from "./MissionAnswer.js";
@@ -37,9 +36,17 @@ export function MissionCard({ mission, nowMs, onAccepted }) {
 							<Text variant="heading">{type.label}</Text>
 							<StatusBadge mission={mission} />
 						</View>
-						<Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
-							{joinDetails(mission.reference, formatAge(mission.createdAt, nowMs))}
-						</Text>
+						<View style={styles.subtitle}>
+							<Text
+								variant="secondary"
+								numberOfLines={1}
+								ellipsizeMode="middle"
+								style={styles.reference}
+							>
+								{mission.reference}
+							</Text>
+							<Text variant="secondary">· {formatAge(mission.createdAt, nowMs)}</Text>
+						</View>
 					</View>
 				</View>
 				<MissionSummary
@@ -67,7 +74,7 @@ const styles = StyleSheet.create({
 	card: { gap: 0, padding: 0 },
 	body: { gap: 10, padding: SPACING.lg },
 	header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-	titles: { flex: 1 },
+	titles: { flex: 1, gap: 1 },
 	titleRow: {
 		flexDirection: "row",
 		flexWrap: "wrap",
@@ -75,5 +82,7 @@ const styles = StyleSheet.create({
 		justifyContent: "space-between",
 		columnGap: SPACING.xs,
 	},
+	subtitle: { flexDirection: "row", gap: SPACING.xs },
+	reference: { flexShrink: 1 },
 	progress: { marginTop: 2 },
 });

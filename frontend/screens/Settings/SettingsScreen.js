@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
 import { ListRow } from "../../components/ListRow.js";
-import { RowGroup } from "../../components/RowGroup.js";
+import { RowGroup, Section } from "../../components/RowGroup.js";
 import { Screen } from "../../components/Screen.js";
 import { SegmentedControl } from "../../components/SegmentedControl.js";
 import { Text } from "../../components/Text.js";
@@ -41,19 +41,19 @@ export function SettingsScreen({ navigation }) {
 					<ListRow
 						icon="business-outline"
 						title="Company settings"
-						subtitle="Modules, currency and contact details"
+						subtitle="Modules, currency, contact"
 						onPress={() => navigation.navigate("CompanySettings")}
 					/>
 					<ListRow
 						icon="people-outline"
 						title="Users"
-						subtitle="Invitations, roles and their modules"
+						subtitle="Invitations, roles, modules"
 						onPress={() => navigation.navigate("Users")}
 					/>
 					<ListRow
 						icon="card-outline"
 						title="Card checks"
-						subtitle="Card payments with no known result"
+						subtitle="Payments with no known result"
 						onPress={() => navigation.navigate("CardChecks")}
 					/>
 				</RowGroup>
@@ -85,24 +85,26 @@ function SyncCard({ onOpenQueue }) {
 	const { label, icon, tone } = describeSyncStatus(useSyncStatus(), useNow());
 	const syncNow = useSyncNow();
 	return (
-		<Card title="Sync">
-			<ListRow
-				icon={icon}
-				tone={tone}
-				title="Sync queue"
-				subtitle={label}
-				style={styles.syncRow}
-				onPress={onOpenQueue}
-			/>
-			<Button
-				isCompact
-				variant="secondary"
-				icon="sync"
-				label="Sync now"
-				isLoading={syncNow.isRunning}
-				onPress={syncNow.run}
-			/>
-		</Card>
+		<Section title="Sync">
+			<Card>
+				<ListRow
+					icon={icon}
+					tone={tone}
+					title="Sync queue"
+					subtitle={label}
+					style={styles.syncRow}
+					onPress={onOpenQueue}
+				/>
+				<Button
+					isCompact
+					variant="secondary"
+					icon="sync"
+					label="Sync now"
+					isLoading={syncNow.isRunning}
+					onPress={syncNow.run}
+				/>
+			</Card>
+		</Section>
 	);
 }
 
@@ -111,18 +113,21 @@ function ThemeCard() {
 	const { theme } = useObservable(preferences);
 	const updatePreferences = useAction(preferences.update);
 	return (
-		<Card title="Appearance">
-			<SegmentedControl
-				label="Appearance"
-				options={THEME_OPTIONS}
-				value={theme}
-				onChange={(value) => updatePreferences.run({ theme: value })}
-			/>
-		</Card>
+		<Section title="Appearance">
+			<Card style={styles.themeCard}>
+				<SegmentedControl
+					label="Appearance"
+					options={THEME_OPTIONS}
+					value={theme}
+					onChange={(value) => updatePreferences.run({ theme: value })}
+				/>
+			</Card>
+		</Section>
 	);
 }
 
 const styles = StyleSheet.create({
 	syncRow: { minHeight: 48, paddingVertical: 0 },
+	themeCard: { padding: SPACING.md },
 	version: { marginTop: SPACING.xs, textAlign: "center" },
 });
