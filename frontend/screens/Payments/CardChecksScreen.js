@@ -30,7 +30,7 @@ function AttemptList({ query }) {
 	if (query.isPending) {
 		return <SkeletonCards count={2} />;
 	}
-	if (query.isError) {
+	if (!query.data) {
 		return <ErrorState error={query.error} onRetry={query.refetch} />;
 	}
 	if (query.data.length === 0) {
@@ -62,10 +62,10 @@ function AttemptCard({ reference, terminalId, payment, onSettled }) {
 
 	const resolve = useAction(async (providerRef) => {
 		const isCharged = decision === "charged";
-		await service.resolveCharge(payment, { isCharged, providerRef });
+		// A refusal can mean that the terminal answered first, which also ends the attempt.
+		await service.resolveCharge(payment, { isCharged, providerRef }).finally(onSettled);
 		setDecision(null);
 		showToast(`${amount} recorded as ${isCharged ? "charged" : "not charged"}`);
-		await onSettled();
 	});
 	const sheetProps = {
 		subtitle: "This can’t be changed afterwards.",
