@@ -448,13 +448,7 @@ paths:
                 properties:
                   attempts:
                     type: array
-                    items:
-                      type: object
-                      required: [reference, terminalId, payment]
-                      properties:
-                        reference: { type: string }
-                        terminalId: { type: string }
-                        payment: { $ref: "#/components/schemas/Payment" }
+                    items: { $ref: "#/components/schemas/UnknownCardAttempt" }
         default: { $ref: "#/components/responses/Error" }
 
   /company:
@@ -1419,6 +1413,13 @@ components:
             createdBy: { type: string, format: uuid }
             createdByName: { type: string }
             isLate: { type: boolean }
+    UnknownCardAttempt:
+      type: object
+      required: [reference, terminalId, payment]
+      properties:
+        reference: { type: string }
+        terminalId: { type: string }
+        payment: { $ref: "#/components/schemas/Payment" }
 
     TransferState: { type: string, enum: [pending, accepted, declined, expired] }
     Transfer:

@@ -41,6 +41,7 @@ var subcommands = []subcommand{
 	{"company update", "Rotate a company's API key or set its webhook", runCompanyUpdate},
 	{"user create", "Create a user; the password is read from standard input", runUserCreate},
 	{"user update", "Set a user's card terminal", runUserUpdate},
+	{"restore finalize", "Prepare a restored database; run it before serving", runRestoreFinalize},
 }
 
 func main() {

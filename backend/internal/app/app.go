@@ -15,6 +15,7 @@ import (
 
 	"layby/internal/account"
 	"layby/internal/auth"
+	"layby/internal/cardterminal"
 	"layby/internal/company"
 	"layby/internal/config"
 	"layby/internal/document"
@@ -25,6 +26,7 @@ import (
 	"layby/internal/mission"
 	"layby/internal/missionfile"
 	"layby/internal/missionmail"
+	"layby/internal/payment"
 	"layby/internal/realtime"
 	"layby/internal/storage"
 	"layby/internal/syncop"
@@ -51,6 +53,12 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 	if err != nil {
 		return nil, err
 	}
+	var terminal *cardterminal.Client
+	if settings.CardTerminalURL != "" {
+		if terminal, err = cardterminal.NewClient(settings.CardTerminalURL, settings.CardTerminalAPIKey); err != nil {
+			return nil, err
+		}
+	}
 	bucket, err := storage.Open(ctx, settings.StorageURL)
 	if err != nil {
 		return nil, err
@@ -63,7 +71,7 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 	redisClient := redis.NewClient(redisOptions)
 
 	jobs := worker.New(pool, redisClient, logger)
-	companies := company.NewStore(pool, settings.CardTerminalURL != "")
+	companies := company.NewStore(pool, terminal != nil)
 	limiter := auth.NewAttemptLimiter(pool, now)
 	jobs.HandlePeriodic("cleanup.failedAttempts", time.Hour, limiter.DeleteExpired)
 	missions := mission.NewStore(pool, jobs, now)
@@ -98,6 +106,7 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 		Files:         files,
 		Media:         media.NewUploader(missions, files, mailer),
 		Documents:     document.NewSender(pool, missions, files, mailer, now),
+		Cards:         payment.NewCards(pool, missions, jobs, terminal, logger, now),
 		Transfers:     transfers,
 		Hub:           hub,
 		Presence:      presence,

@@ -127,10 +127,7 @@ func (a *Account) RequireDispatcher() error {
 	if a.User.Role == RoleTechnician {
 		return problem.New(problem.Forbidden, "the dispatcher or admin role is required")
 	}
-	if !a.GetModules().Dispatch {
-		return problem.New(problem.ModuleDisabled, "the dispatch module is off")
-	}
-	return nil
+	return a.RequireDispatchModule()
 }
 
 // RequireAdmin returns a refusal unless the user is an administrator.

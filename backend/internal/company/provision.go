@@ -36,14 +36,8 @@ type NewCompany struct {
 func CreateCompany(ctx context.Context, db postgres.Querier, input NewCompany) (id uuid.UUID, platformKey string, err error) {
 	var fields problem.FieldErrors
 	name := normalizeName(input.Name, "name", &fields)
-	currencyCode := strings.ToUpper(strings.TrimSpace(input.Currency))
-	if _, ok := GetCurrencyDigits(currencyCode); !ok {
-		fields.Add("currency", "is not an ISO 4217 code")
-	}
-	platformEmail, ok := text.NormalizeEmail(input.PlatformEmail)
-	if !ok {
-		fields.Add("platformEmail", "is not an e-mail address")
-	}
+	currencyCode := normalizeCurrency(input.Currency, &fields)
+	platformEmail := normalizeEmail(input.PlatformEmail, "platformEmail", &fields)
 	if err := fields.Err(); err != nil {
 		return uuid.Nil, "", err
 	}
@@ -102,10 +96,7 @@ type NewUser struct {
 func CreateUser(ctx context.Context, db postgres.Querier, input NewUser) (uuid.UUID, error) {
 	var fields problem.FieldErrors
 	displayName := normalizeName(input.DisplayName, "displayName", &fields)
-	email, ok := text.NormalizeEmail(input.Email)
-	if !ok {
-		fields.Add("email", "is not an e-mail address")
-	}
+	email := normalizeEmail(input.Email, "email", &fields)
 	if input.Role != RoleTechnician && input.Role != RoleDispatcher && input.Role != RoleAdmin {
 		fields.Add("role", "must be technician, dispatcher or admin")
 	}

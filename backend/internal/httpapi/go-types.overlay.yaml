@@ -97,3 +97,7 @@ actions:
     update:
       x-go-type: account.Invitation
       x-go-type-import: { path: layby/internal/account }
+  - target: $.components.schemas.UnknownCardAttempt
+    update:
+      x-go-type: payment.UnknownAttempt
+      x-go-type-import: { path: layby/internal/payment }

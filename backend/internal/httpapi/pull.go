@@ -13,6 +13,7 @@ import (
 // PullMissions implements GET /missions.
 func (s *Server) PullMissions(ctx context.Context, request PullMissionsRequestObject) (PullMissionsResponseObject, error) {
 	account := getAccount(ctx)
+	s.Presence.Record(account.User.ID, nil)
 	page, err := s.Missions.Pull(ctx, mission.GetScope(account), getValue(request.Params.Since), getValue(request.Params.Limit))
 	if err != nil {
 		return nil, err

@@ -18,6 +18,7 @@ import (
 	"layby/internal/media"
 	"layby/internal/mission"
 	"layby/internal/missionfile"
+	"layby/internal/payment"
 	"layby/internal/realtime"
 	"layby/internal/syncop"
 	"layby/internal/transfer"
@@ -25,8 +26,6 @@ import (
 
 // Server holds what the handlers call.
 type Server struct {
-	StrictServerInterface
-
 	Logger        *slog.Logger
 	Now           func() time.Time
 	Pool          *pgxpool.Pool
@@ -39,6 +38,7 @@ type Server struct {
 	Files         *missionfile.Catalog
 	Media         *media.Uploader
 	Documents     *document.Sender
+	Cards         *payment.Cards
 	Transfers     *transfer.Service
 	Hub           *realtime.Hub
 	Presence      *realtime.Presence

@@ -29,8 +29,8 @@ func (m *Mission) CheckEvidenceRight(userID uuid.UUID) error {
 
 // CheckOpenAssignment returns a refusal unless the mission is open and the user is its assignee.
 func (m *Mission) CheckOpenAssignment(userID uuid.UUID) error {
-	if m.IsClosed() {
-		return problem.New(problem.MissionClosed, "the mission is %s", m.Status)
+	if err := m.RequireOpen(); err != nil {
+		return err
 	}
 	if !m.IsAssignee(userID) {
 		return problem.New(problem.StaleAssignment, "the mission has another assignee")
