@@ -169,6 +169,7 @@ test("shows the answers of a finished mission as text", async () => {
 
 	await receiveChanges({ status: "finished", typeData: { diagnosis: "Flat battery" } });
 
+	expect(await screen.findByText(/mission is finished/)).toBeOnTheScreen();
 	expect(screen.getByText("Flat battery")).toBeOnTheScreen();
 	expect(screen.queryByLabelText("Diagnosis")).toBeNull();
 });
