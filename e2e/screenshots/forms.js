@@ -1,6 +1,7 @@
 import { capture, expect, getButton, goBack, openMission, test } from "../support/fixtures.js";
 import {
 	answerStepFields,
+	createMission,
 	fillMissionForm,
 	getMissionField,
 	openNewMission,
@@ -63,7 +64,7 @@ test("new mission on the road", async ({ company, openApp }) => {
 	await expect(page.getByText("Pinned at")).toBeVisible();
 	await capture(page, "new-mission-gps");
 	await device.setOnline(false);
-	await getButton(page, "Use my position").click();
+	await getButton(page, "Update to my position").click();
 	await expect(page.getByText("You’re offline, so")).toBeVisible();
 	await capture(page, "new-mission-offline");
 	await fillMissionForm(page, { address: "" });
@@ -95,7 +96,20 @@ test("edit details", async ({ company, openApp, platform, seedMission }) => {
 	await getButton(page, "Go back to it").click();
 	await platform.cancelMission(mission.id, "The member drove away");
 	await expect(page.getByText("These details are locked")).toBeVisible();
+	await getButton(page, "Understood").click();
 	await capture(page, "edit-mission-locked");
+});
+
+test("edit details of a rejected creation", async ({ company, openApp }) => {
+	const { page } = await openApp(company.technician);
+	await page.route("**/sync", (route) => {
+		const body = route.request().postDataJSON();
+		body.ops[0].payload.member.email = "amelia@";
+		return route.continue({ postData: JSON.stringify(body) });
+	});
+	await createMission(page, { email: `amelia@${company.domain}` });
+	await page.getByRole("button", { name: /^Correct/ }).click();
+	await capture(page, "edit-mission-rejected");
 });
 
 for (const type of ["repair", "tow", "redelivery"]) {
@@ -128,6 +142,7 @@ test("step capture faults", async ({ company, openApp, seedMission }) => {
 	await openMission(page, mission);
 	await openStepCapture(page, "tow");
 	await page.getByRole("textbox", { name: "Odometer" }).fill("48210.5");
+	await expect(page.getByText("Not saved")).toBeVisible();
 	await page.getByRole("checkbox", { name: "Fuel level unreadable" }).click();
 	await page.getByRole("switch", { name: "Scene made safe" }).click();
 	await capture(page, "steps-invalid-reading");

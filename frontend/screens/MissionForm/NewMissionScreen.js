@@ -20,8 +20,8 @@ const TITLES = { title: "New mission", subtitle: "Saved on this phone, even offl
 
 export function NewMissionScreen() {
 	// An unreadable draft must not stop a mission from being taken down, so an error means none.
-	const { data: draft, isPending } = useStoredDraft();
-	return isPending ? (
+	const { data: draft, isFetched } = useStoredDraft();
+	return !isFetched ? (
 		<Screen {...TITLES}>
 			<SkeletonCards count={3} />
 		</Screen>

@@ -10,6 +10,9 @@ import { useAction } from "../../hooks/useAction.js";
 import { useIsOnline } from "../../hooks/useSyncStatus.js";
 import { MissionField } from "./MissionField.js";
 
+// The field clips a longer address on a small phone, so the notice repeats it in full for checking.
+const VISIBLE_ADDRESS_LENGTH = 28;
+
 const BUSY_LABELS = { locating: "Finding your position…", geocoding: "Looking up the address…" };
 
 /** A retyped address no longer belongs to its coordinates. `group` is "pickup" or "destination". */
@@ -53,7 +56,12 @@ export function PickupSection({ missionForm }) {
 				onChangeText={handleTyping}
 			/>
 			{locator.status === "idle" && hasCoordinates(pickup) && (
-				<Notice tone="success" icon="navigate" message={describePosition(pickup, isOnline)} />
+				<Notice
+					tone="success"
+					icon="navigate"
+					title={pickup.address.length > VISIBLE_ADDRESS_LENGTH ? pickup.address : undefined}
+					message={describePosition(pickup, isOnline)}
+				/>
 			)}
 			{locator.status === "refused" && (
 				<Notice
@@ -70,7 +78,7 @@ export function PickupSection({ missionForm }) {
 				variant="secondary"
 				tone="info"
 				icon="locate"
-				label={busyLabel ?? "Use my position"}
+				label={busyLabel ?? (hasCoordinates(pickup) ? "Update to my position" : "Use my position")}
 				isLoading={Boolean(busyLabel)}
 				onPress={locator.locate}
 			/>

@@ -33,7 +33,9 @@ export function CheckboxRow({
 				style={[
 					styles.frame,
 					boxStyle,
-					{ borderColor: isChecked ? colors.primary : uncheckedColor },
+					isChecked
+						? { borderColor: colors.primary, backgroundColor: colors.primary }
+						: { borderColor: uncheckedColor },
 				]}
 			>
 				<Checkbox
@@ -61,10 +63,10 @@ const styles = StyleSheet.create({
 		minHeight: SIZES.touchTarget,
 	},
 	compactRow: { gap: SPACING.sm },
-	frame: { borderWidth: 2, overflow: "hidden", pointerEvents: "none" },
+	frame: { padding: 2, borderWidth: 2, overflow: "hidden", pointerEvents: "none" },
 	box: { width: 28, height: 28, borderRadius: 8 },
-	compactBox: { width: 20, height: 20, borderRadius: 6 },
-	checkbox: { width: "100%", height: "100%" },
+	compactBox: { width: 22, height: 22, borderRadius: 6 },
+	checkbox: { width: "100%", height: "100%", borderWidth: 0 },
 	hidden: { opacity: 0 },
 	label: { flexShrink: 1 },
 });

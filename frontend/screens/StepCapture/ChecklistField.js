@@ -1,11 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { Chip } from "../../components/Chip.js";
 import { RowList } from "../../components/RowGroup.js";
+import { useTheme } from "../../context/ThemeContext.js";
 import { CHECKLIST_ITEMS } from "../../domain/stepFields.js";
 import { SPACING } from "../../theme/tokens.js";
 import { CheckboxRow } from "./CheckboxRow.js";
 
 export function ChecklistField({ value, onSelect }) {
+	const { colors } = useTheme();
+
 	// The API has no null answer: an unanswered item is an absent property.
 	function setAnswer(name, answer) {
 		const entries = Object.entries({ ...value, [name]: answer });
@@ -32,6 +35,7 @@ export function ChecklistField({ value, onSelect }) {
 							aria-checked={isNotApplicable}
 							aria-selected={undefined}
 							isSelected={isNotApplicable}
+							style={!isNotApplicable && { backgroundColor: colors.card }}
 							onPress={() => setAnswer(name, isNotApplicable ? null : "notApplicable")}
 						/>
 					</View>

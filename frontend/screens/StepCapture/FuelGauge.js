@@ -55,7 +55,8 @@ export function FuelGauge({ label, level, onChange }) {
 		<GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
 			<View
 				accessible
-				role="slider"
+				// role="slider" does not give the view iOS's adjustable trait.
+				accessibilityRole="adjustable"
 				aria-label={label}
 				aria-disabled={!isEnabled}
 				aria-valuemin={0}

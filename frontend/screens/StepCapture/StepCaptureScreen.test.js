@@ -109,6 +109,17 @@ describe("towing", () => {
 		expect(hasGoneBack()).toBe(false);
 	});
 
+	test("does not claim to have saved an ambiguous odometer that is still being typed", async () => {
+		const { getAutosavedTypeData } = await openStepCapture("tow");
+		await typeText("Odometer", "48");
+		await getAutosavedTypeData();
+
+		await typeText("Odometer", "48,21");
+
+		expect(await getAutosavedTypeData()).toEqual({ pickupOdometer: null });
+		expect(screen.getByText("Not saved")).toBeOnTheScreen();
+	});
+
 	test("restores the reading when the unreadable mark is cleared", async () => {
 		const { getAutosavedTypeData } = await openStepCapture("tow");
 		await typeText("Odometer", "48.210");
@@ -124,8 +135,8 @@ describe("towing", () => {
 		const { getAutosavedTypeData } = await openStepCapture("tow");
 		const event = { nativeEvent: { actionName: "increment" } };
 
-		await act(async () => fireEvent(screen.getByRole("slider"), "accessibilityAction", event));
-		await act(async () => fireEvent(screen.getByRole("slider"), "accessibilityAction", event));
+		await act(async () => fireEvent(screen.getByRole("adjustable"), "accessibilityAction", event));
+		await act(async () => fireEvent(screen.getByRole("adjustable"), "accessibilityAction", event));
 
 		expect(await getAutosavedTypeData()).toEqual({ fuelLevel: 1 });
 	});

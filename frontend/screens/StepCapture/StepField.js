@@ -1,4 +1,5 @@
 import { useController } from "react-hook-form";
+import { Keyboard } from "react-native";
 import { useServices } from "../../context/ServicesContext.js";
 import { parseStepFormValue } from "../../domain/stepForm.js";
 import { ChecklistField } from "./ChecklistField.js";
@@ -17,6 +18,8 @@ const CONTROLS = {
 	parts: PartsField,
 	yesNo: YesNoField,
 };
+
+const TAP_ONLY_CONTROLS = ["fuelGauge", "checklist", "yesNo"];
 
 /**
  * Binds a row of the field table to its control. A control calls `onChange` for typing, and
@@ -41,6 +44,9 @@ export function StepField({ field, control, onEdit, ...controlProps }) {
 
 	function handleSelect(newValue) {
 		haptics.notifySelection();
+		if (TAP_ONLY_CONTROLS.includes(field.control)) {
+			Keyboard.dismiss();
+		}
 		handleChange(newValue);
 	}
 

@@ -31,7 +31,9 @@ export function useStepForm(mission) {
 		}
 	}, [type, typeData, getValues, setValue]);
 
+	// Validating at each save reports a value that is not stored even while its field has the focus.
 	function saveEditedValues() {
+		form.trigger();
 		return missions.update(id, { typeData: editedValues.current });
 	}
 
