@@ -53,7 +53,12 @@ export const SIGNED_IN_ROUTES = [
 	{ name: "NewMission", component: NewMissionScreen },
 	{ name: "MissionDetail", component: MissionDetailScreen },
 	{ name: "EditMission", component: EditMissionScreen },
-	{ name: "StepCapture", component: StepCaptureScreen },
+	{
+		name: "StepCapture",
+		component: StepCaptureScreen,
+		// A back swipe from mid-screen would take a drag of the fuel gauge.
+		options: { fullScreenGestureEnabled: false },
+	},
 	{ name: "Photos", component: PhotosScreen },
 	{ name: "Camera", component: CameraScreen },
 	{ name: "PhotoViewer", component: PhotoViewerScreen, options: NO_BACK_SWIPE },
