@@ -43,7 +43,7 @@ test("transfer", async ({ company, database, openApp, seedMission }) => {
 	await capture(page, "transfer-technicians");
 
 	await chooseTechnician(page, company.secondTechnician);
-	await page.getByText("You’re closer").click();
+	await page.getByText("Too far away").click();
 	await capture(page, "transfer-confirm");
 	await getButton(page, "Send request").click();
 	const waitingCard = page.getByText("Waiting for an answer");

@@ -38,7 +38,7 @@ function NativeMapView({
 }) {
 	const mapRef = useRef(null);
 	const [isReady, setIsReady] = useState(false);
-	const region = getMapRegion([...markers, ...path]);
+	const region = getMapRegion({ markers, path });
 
 	// A map that the user can pan is fitted again only when a marker is added or removed.
 	const fitKey = JSON.stringify(isInteractive ? markers.map(({ id }) => id).sort() : region);

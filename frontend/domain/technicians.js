@@ -49,13 +49,14 @@ export function describePresence(technician, serverNowMs) {
 		return "Not online yet";
 	}
 	const isOnline = serverNowMs - Date.parse(lastOnlineAt) < ONLINE_WINDOW_MS;
-	const connection = isOnline
-		? "Online"
-		: `Last online ${formatTimeAgo(lastOnlineAt, serverNowMs)}`;
-	if (availability === "off") {
-		return connection;
-	}
+	const onlineAge = formatTimeAgo(lastOnlineAt, serverNowMs);
+	const connection = isOnline ? "Online" : `Last online ${onlineAge}`;
 	const position = getCurrentPosition(technician);
-	const age = position ? `position ${formatTimeAgo(position.at, serverNowMs)}` : "no position";
-	return `${connection} · ${age}`;
+	if (!position) {
+		return availability === "off" ? connection : `${connection} · no position`;
+	}
+	// A phone's last message is usually a position, and one age then says both.
+	const positionAge = formatTimeAgo(position.at, serverNowMs);
+	const isSameAge = !isOnline && positionAge === onlineAge;
+	return `${isSameAge ? "Offline" : connection} · position ${positionAge}`;
 }

@@ -28,6 +28,8 @@ test.each([
 	[{}, "Online · position 3 min ago"],
 	[{ lastLocation: null }, "Online · no position"],
 	[{ lastOnlineAt: getServerInstant(-125), availability: "off" }, "Last online 2 h ago"],
+	[{ lastOnlineAt: getServerInstant(-3) }, "Offline · position 3 min ago"],
+	[{ lastOnlineAt: getServerInstant(-2) }, "Last online 2 min ago · position 3 min ago"],
 	[{ lastOnlineAt: null }, "Not online yet"],
 ])("describes the presence of %j", (overrides, expected) => {
 	expect(describePresence(createTechnician("Sam", overrides), START_TIME_MS)).toBe(expected);

@@ -70,6 +70,13 @@ describe("tracking", () => {
 		expect(phone.device.countLocationListeners()).toBe(0);
 	});
 
+	test("ends an earlier process's tracking when the session expired meanwhile", async () => {
+		const phone = await startPhone();
+		await phone.app.adapters.tokenStorage.clear();
+		await phone.restart();
+		expect(phone.device.isTracking()).toBe(false);
+	});
+
 	test("shows no system prompt by itself", async () => {
 		const { device } = await startPhone({ permissions: { location: "undetermined" } });
 		expect(device.permissionRequests).toEqual([]);

@@ -3,7 +3,7 @@ import { useToast } from "../../context/ToastContext.js";
 import { getFirstName } from "../../utils/text.js";
 import { TechnicianChoiceSheet } from "./TechnicianChoiceSheet.js";
 
-const REASON_SUGGESTIONS = ["You’re closer", "End of shift", "Needs another truck", "Held up"];
+const REASON_SUGGESTIONS = ["Too far away", "End of shift", "Needs another truck", "Held up"];
 
 const EMPTY_STATE = {
 	title: "Nobody is available",

@@ -2,8 +2,8 @@ import { Notice } from "../../components/Notice.js";
 import { useDutyPermissions } from "../../hooks/useDutyPermissions.js";
 
 const CONSEQUENCES = {
-	location: "Without your location, missions reach you only while Layby is open.",
-	notifications: "Without notifications, you won’t hear about new missions.",
+	location: { title: "Location is off", message: "Missions reach you only while Layby is open." },
+	notifications: { title: "Notifications are off", message: "You won’t hear about new missions." },
 };
 
 /** Tells an on-duty technician what a refused permission costs. Otherwise it renders nothing. */
@@ -15,7 +15,7 @@ export function DutyPermissionNotice() {
 	return (
 		<Notice
 			tone="warning"
-			message={missingNames.map((name) => CONSEQUENCES[name]).join(" ")}
+			{...CONSEQUENCES[missingNames[0]]}
 			action={{ label: isBlocked ? "Open settings" : "Allow", onPress: request.run }}
 		/>
 	);

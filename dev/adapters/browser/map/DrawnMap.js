@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { getMapRegion } from "../../../../frontend/utils/mapRegion.js";
 import { createProjection } from "./projection.js";
 import { Terrain } from "./Terrain.js";
 
@@ -28,7 +29,7 @@ function MarkerShape({ kind, color, initials }) {
 }
 
 function MapDrawing({ size, markers, path = [], pathColor, isDark, onMarkerPress }) {
-	const project = createProjection([...markers, ...path], size);
+	const project = createProjection(getMapRegion({ markers, path }), size);
 	const points = path
 		.map(project)
 		.map(({ x, y }) => `${x},${y}`)
