@@ -1,9 +1,9 @@
+import { getButton } from "./phone.js";
+
+export { getButton };
+
 export function getTab(page, name) {
 	return page.getByRole("tab", { name });
-}
-
-export function getButton(scope, name) {
-	return scope.getByRole("button", { name, exact: typeof name === "string" });
 }
 
 export function getSyncBanner(page) {
