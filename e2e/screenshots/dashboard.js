@@ -109,6 +109,8 @@ test("empty dashboard", async ({ company, openApp }) => {
 	await page.reload();
 	await expect(getButton(page, "Go on duty")).toBeVisible();
 	await device.setOnline(false);
+	await page.reload();
+	await expect(getSyncBanner(page)).toContainText("Offline");
 	await capture(page, "dashboard-empty-offline-off-duty");
 });
 
@@ -136,6 +138,7 @@ test("sync queue", async ({ company, platform, seedMission, openApp }) => {
 	await device.setOnline(true);
 	await getButton(page, "Understood").click();
 	await expect(getButton(page, "Discard")).toBeVisible();
+	await expect(page.getByText(/change needs attention/)).toBeHidden();
 	await capture(page, "sync-queue-attention");
 
 	await getButton(page, "Discard").click();

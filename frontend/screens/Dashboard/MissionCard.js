@@ -45,7 +45,9 @@ export function MissionCard({ mission, nowMs, onAccepted }) {
 							>
 								{mission.reference}
 							</Text>
-							<Text variant="secondary">· {formatAge(mission.createdAt, nowMs)}</Text>
+							<Text variant="secondary" style={styles.age}>
+								· {formatAge(mission.createdAt, nowMs)}
+							</Text>
 						</View>
 					</View>
 				</View>
@@ -84,5 +86,6 @@ const styles = StyleSheet.create({
 	},
 	subtitle: { flexDirection: "row", gap: SPACING.xs },
 	reference: { flexShrink: 1 },
+	age: { flexShrink: 0 },
 	progress: { marginTop: 2 },
 });
