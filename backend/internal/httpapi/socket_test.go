@@ -141,3 +141,16 @@ func TestPositionOfLockedUserIsWrittenByLaterFlush(t *testing.T) {
 
 	assert.Equal(t, &expected, decodeTechnicians(technician.Get("/technicians"))[0].LastLocation)
 }
+
+func TestPullUpdatesLastOnlineTime(t *testing.T) {
+	t.Parallel()
+	server := apitest.New(t)
+	technician := server.CreateCompany().CreateTechnician("Alex Morgan")
+	server.Start()
+
+	technician.Get("/missions").RequireStatus(http.StatusOK)
+
+	require.Eventually(t, func() bool {
+		return decodeTechnicians(technician.Get("/technicians"))[0].LastOnlineAt != nil
+	}, apitest.WaitTimeout, apitest.PollInterval)
+}

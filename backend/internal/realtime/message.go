@@ -21,12 +21,8 @@ type serverMessage struct {
 }
 
 type clientMessage struct {
-	Type string `json:"type"`
-	Data struct {
-		Lat *float64  `json:"lat"`
-		Lng *float64  `json:"lng"`
-		At  time.Time `json:"at"`
-	} `json:"data"`
+	Type string          `json:"type"`
+	Data json.RawMessage `json:"data"`
 }
 
 // parseClientMessage returns the zero message for invalid input. An unknown or malformed message
@@ -44,12 +40,17 @@ func (m clientMessage) getPosition() *company.Position {
 	if m.Type != "location" && m.Type != "mission:event" {
 		return nil
 	}
-	if m.Data.Lat == nil || m.Data.Lng == nil || m.Data.At.IsZero() {
+	var data struct {
+		Lat *float64  `json:"lat"`
+		Lng *float64  `json:"lng"`
+		At  time.Time `json:"at"`
+	}
+	if err := json.Unmarshal(m.Data, &data); err != nil || data.Lat == nil || data.Lng == nil || data.At.IsZero() {
 		return nil
 	}
-	coordinates := geo.Coordinates{Lat: *m.Data.Lat, Lng: *m.Data.Lng}
+	coordinates := geo.Coordinates{Lat: *data.Lat, Lng: *data.Lng}
 	if !coordinates.IsValid() {
 		return nil
 	}
-	return &company.Position{Lat: coordinates.Lat, Lng: coordinates.Lng, At: m.Data.At}
+	return &company.Position{Lat: coordinates.Lat, Lng: coordinates.Lng, At: data.At}
 }
