@@ -26,3 +26,11 @@ export async function takePayment(page, fields) {
 	await drawSignature(page);
 	await getButton(page, "Validate payment").click();
 }
+
+/** Makes the company's card attempts old enough for the server to stop waiting for a result. */
+export async function backdateCardAttempts(database, company) {
+	await database.query(
+		"UPDATE card_attempts SET created_at = created_at - interval '10 minutes' WHERE company_id = $1",
+		[company.id],
+	);
+}
