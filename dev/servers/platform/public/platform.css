@@ -140,6 +140,14 @@ aside .list > div {
 	border-radius: 12px;
 	color: inherit;
 }
+.row > div {
+	min-width: 0;
+}
+.row small {
+	overflow: hidden;
+	text-overflow: ellipsis;
+	white-space: nowrap;
+}
 a.row:hover {
 	background: var(--surface);
 }
@@ -204,7 +212,7 @@ main form select {
 	flex: 1;
 }
 main form button {
-	width: 148px;
+	min-width: 168px;
 }
 .form-error {
 	width: 100%;
