@@ -3,7 +3,6 @@ import { PHONE_SIZES, PhoneFrame } from "./PhoneFrame.js";
 import { SelectRow, SwitchPanel } from "./SwitchPanel.js";
 import "./preview.css";
 
-const THEMES = { "light dark": "As this computer", light: "Light", dark: "Dark" };
 const SIZE_LABELS = Object.fromEntries(Object.keys(PHONE_SIZES).map((name) => [name, name]));
 
 const HAND_OFF_DESCRIPTIONS = {
@@ -41,10 +40,9 @@ function HandOffLog({ device }) {
 export function PreviewPage() {
 	const device = useSyncExternalStore(subscribeToDevice, () => window.laybyDevice);
 	const [sizeName, setSizeName] = useState("390 × 800");
-	const [colorScheme, setColorScheme] = useState("light dark");
 
 	return (
-		<main className="preview" style={{ colorScheme }}>
+		<main className="preview">
 			<PhoneFrame device={device} size={PHONE_SIZES[sizeName]} />
 			<aside className="panel" aria-label="Simulated device">
 				<h1>Layby preview</h1>
@@ -52,7 +50,6 @@ export function PreviewPage() {
 				<section>
 					<h2>Display</h2>
 					<SelectRow label="Screen" options={SIZE_LABELS} value={sizeName} onChange={setSizeName} />
-					<SelectRow label="Theme" options={THEMES} value={colorScheme} onChange={setColorScheme} />
 				</section>
 				{device && <SwitchPanel device={device} />}
 				{device && <HandOffLog device={device} />}

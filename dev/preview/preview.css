@@ -51,7 +51,6 @@
 	max-height: 100%;
 	overflow-y: auto;
 	font-size: 14px;
-	color-scheme: light;
 }
 .panel h1 {
 	margin: 16px 0 4px;

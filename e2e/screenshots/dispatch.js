@@ -73,6 +73,8 @@ test("assignment", async ({ company, database, openApp, seedMission }) => {
 	const { page } = await openApp(company.dispatcher);
 	await openMission(page, mission, "To do");
 
+	// A sheet that is taller than the new viewport keeps its old position when the window shrinks.
+	await page.setViewportSize({ width: 360, height: 640 });
 	await getButton(page, "Assign").click();
 	await expect(page.getByText("Priya Nair")).toBeVisible();
 	await capture(page, "assign-technicians");
