@@ -178,7 +178,11 @@ test("offers the member as the recipient of a redelivery", async () => {
 test("shows the answers of a finished mission as text", async () => {
 	const { receiveChanges } = await openStepCapture("repair");
 
-	await receiveChanges({ status: "finished", typeData: { diagnosis: "Flat battery" } });
+	await receiveChanges({
+		status: "finished",
+		closedAt: "2027-01-10T14:00:00Z",
+		typeData: { diagnosis: "Flat battery" },
+	});
 
 	expect(await screen.findByText(/mission is finished/)).toBeOnTheScreen();
 	expect(screen.getByText("Flat battery")).toBeOnTheScreen();
