@@ -6,7 +6,9 @@ import { createHttpClient } from "./httpClient.js";
 /** @typedef {import("./apiTypes").components["responses"]} Responses */
 /** @typedef {Responses["PushResult"]["content"]["application/json"]} PushResult */
 
-const UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
+// Long enough for a photo or an 8 MB report on a weak signal. A stalled upload holds up the others.
+const MEDIA_TIMEOUT_MS = 3 * MINUTE_MS;
+const DOCUMENT_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** One method for each operation of the OpenAPI file that the app calls. */
 export function createApiClient(options) {
@@ -17,13 +19,13 @@ export function createApiClient(options) {
 	const getCardAttemptsUrl = (missionId, paymentId) =>
 		`/missions/${missionId}/payments/${paymentId}/card-attempts`;
 
-	function upload(url, fields, file) {
+	function upload(url, fields, file, timeout) {
 		const data = new FormData();
 		for (const [name, value] of Object.entries(fields)) {
 			[value].flat().forEach((item) => data.append(name, item));
 		}
 		data.append("file", file);
-		return sendRequest({ method: "post", url, data, timeout: UPLOAD_TIMEOUT_MS });
+		return sendRequest({ method: "post", url, data, timeout });
 	}
 
 	/** Streams a stored file to `path`. */
@@ -58,9 +60,9 @@ export function createApiClient(options) {
 		/** @returns {Promise<Schemas["MissionPage"] & Pick<Schemas["Session"], "user" | "company">>} */
 		pullMissions: (params) => get("/missions", params),
 
-		uploadMedia: (mediaId, file) => upload("/media", { mediaId }, file),
+		uploadMedia: (mediaId, file) => upload("/media", { mediaId }, file, MEDIA_TIMEOUT_MS),
 		/** @returns {Promise<Schemas["Document"]>} */
-		sendDocument: (fields, file) => upload("/documents", fields, file),
+		sendDocument: (fields, file) => upload("/documents", fields, file, DOCUMENT_TIMEOUT_MS),
 		downloadFile,
 
 		/** @returns {Promise<Schemas["Pickup"]>} */

@@ -145,3 +145,14 @@ test("pulls every 60 seconds", async () => {
 
 	expect(phone.server.listRequests("/missions")).toHaveLength(pullCount + 1);
 });
+
+test("stays offline when the network drops while a pull is being saved", async () => {
+	const phone = await startPhone();
+	const { sync, database } = phone.services;
+	const unsubscribe = database.subscribe(() => phone.device.setOnline(false));
+
+	await sync.requestCycle();
+	unsubscribe();
+
+	expect(sync.status.get().isOnline).toBe(false);
+});

@@ -38,6 +38,7 @@ export async function createSyncEngine(dependencies) {
 	let unsubscribers = [];
 	let timerId = null;
 	let lastCycleTime = clock.now();
+	let hasLostNetwork = false;
 
 	const createScheduledRunner = (task) =>
 		createRunner(() => task().finally(scheduleNextRun), crashReporter.captureError);
@@ -55,13 +56,14 @@ export async function createSyncEngine(dependencies) {
 	async function runCycle() {
 		const wasOnline = status.get().isOnline;
 		lastCycleTime = clock.now();
+		hasLostNetwork = false;
 		updateStatus({ isSyncing: true });
 		await pushOperations(context).catch(crashReporter.captureError);
 		try {
 			const lastPull = await pullMissions(context);
-			updateStatus({ ...lastPull, isOnline: true, isSyncing: false, errorCode: null });
+			updateStatus({ ...lastPull, isOnline: !hasLostNetwork, isSyncing: false, errorCode: null });
 			events.pulls.emit();
-			if (!wasOnline) {
+			if (!wasOnline && !hasLostNetwork) {
 				resume();
 			}
 		} catch (error) {
@@ -86,6 +88,8 @@ export async function createSyncEngine(dependencies) {
 	}
 
 	async function runAll() {
+		// A cycle that outlasts the poll interval must not make the timer fire again at once.
+		lastCycleTime = clock.now();
 		await Promise.all([builds.request(), cycles.request()]);
 	}
 
@@ -107,6 +111,7 @@ export async function createSyncEngine(dependencies) {
 	}
 
 	function handleNetworkChange(isOnline) {
+		hasLostNetwork = !isOnline;
 		updateStatus({ isOnline });
 		if (isOnline) {
 			resume();
