@@ -33,8 +33,12 @@ CREATE TABLE missions (
     PRIMARY KEY (company_id, id)
 );
 
-CREATE INDEX missions_change_sequence ON missions (company_id, change_sequence);
-CREATE INDEX missions_closed_at ON missions (company_id, coalesce(closed_at, 'infinity'));
+-- These two predicates exclude no row. They keep the indexes out of a lookup by ID, for which the
+-- planner rates any index on company_id as high as the primary key until the table is analysed.
+CREATE INDEX missions_change_sequence ON missions (company_id, change_sequence) WHERE change_sequence IS NOT NULL;
+CREATE INDEX missions_closed_at ON missions (company_id, coalesce(closed_at, 'infinity'))
+    WHERE coalesce(closed_at, 'infinity') IS NOT NULL;
+
 CREATE INDEX missions_busy_user_id ON missions (busy_user_id) WHERE busy_user_id IS NOT NULL;
 CREATE UNIQUE INDEX missions_platform_reference ON missions (company_id, reference) WHERE source = 'platform';
 

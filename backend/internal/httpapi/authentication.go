@@ -27,10 +27,7 @@ type caller struct {
 
 // authenticate accepts the credentials that the operation's security requirements name.
 func (s *Server) authenticate(c *gin.Context, route *routers.Route) error {
-	requirements := route.Spec.Security
-	if route.Operation.Security != nil {
-		requirements = *route.Operation.Security
-	}
+	requirements := getSecurityRequirements(route)
 	if len(requirements) == 0 {
 		return nil
 	}
@@ -55,6 +52,13 @@ func (s *Server) authenticate(c *gin.Context, route *routers.Route) error {
 	}
 	c.Set(callerKey, caller{companyID: account.Company.ID, account: account, tokenExpiresAt: expiresAt})
 	return nil
+}
+
+func getSecurityRequirements(route *routers.Route) openapi3.SecurityRequirements {
+	if route.Operation.Security != nil {
+		return *route.Operation.Security
+	}
+	return route.Spec.Security
 }
 
 func hasScheme(requirements openapi3.SecurityRequirements, name string) bool {

@@ -19,6 +19,8 @@ import (
 
 const (
 	maxJSONBodyBytes = 2 << 20
+	// Decoding JSON can take 45 times its size in memory, so an unknown caller gets far less.
+	maxAnonymousBodyBytes = 16 << 10
 	// The largest file and its text parts. Each upload handler enforces its own file's limit.
 	maxMultipartBodyBytes = 16 << 20
 )
@@ -65,7 +67,11 @@ func validateBody(c *gin.Context, route *routers.Route) error {
 	if jsonContent == nil {
 		return limitBody(c, maxMultipartBodyBytes)
 	}
-	if err := limitBody(c, maxJSONBodyBytes); err != nil {
+	maxBytes := int64(maxJSONBodyBytes)
+	if len(getSecurityRequirements(route)) == 0 {
+		maxBytes = maxAnonymousBodyBytes
+	}
+	if err := limitBody(c, maxBytes); err != nil {
 		return err
 	}
 	document, err := io.ReadAll(c.Request.Body)
