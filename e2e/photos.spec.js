@@ -154,6 +154,20 @@ for (const { cause, message, applyFault } of [
 	});
 }
 
+test("returns to a working camera after marking a damage photo", async ({ openWork, platform }) => {
+	const { mission, page } = await openWork();
+	await openPhotos(page);
+	await page.getByRole("button", { name: /^Damage/ }).click();
+	await getButton(page, "Take photo").click();
+
+	await getButton(page, "Mark the damage").click();
+	await drawWithTool(page, "Circle", [0.5, 0.5]);
+	await getButton(page, "Save").click();
+
+	await expect(getButton(page, "Take photo")).toBeEnabled();
+	await waitForUpload(platform, mission, ({ annotations }) => annotations[0]?.tool === "circle");
+});
+
 test("replaces the last photo on a retake", async ({ openWork, platform }) => {
 	const { mission, page } = await openWork();
 	await openPhotos(page);

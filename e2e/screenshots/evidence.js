@@ -85,6 +85,24 @@ test("sketch and paper form", async ({ openWork }) => {
 	await capture(page, "photos-grid", { prepare: () => scrollToEnd(page) });
 });
 
+test("damage photo and failed upload", async ({ openWork }) => {
+	const { page } = await openWork({ photos: ["front", "left", "rear"] });
+	await page.route("**/media", (route) =>
+		route.fulfill({ status: 500, headers: { "Access-Control-Allow-Origin": "*" } }),
+	);
+	await openPhotos(page);
+	await getButton(page, "Take right photo").click();
+	await getButton(page, "Take photo").click();
+	await expect(getButton(page, "Retake right photo")).toBeEnabled();
+	await capture(page, "camera-sides-done");
+	await getButton(page, "Take photo").click();
+	await expect(getButton(page, "Mark the damage")).toBeVisible();
+	await capture(page, "camera-damage");
+	await getButton(page, "Done").click();
+	await expect(getButton(page, "Right photo, Upload failed")).toBeVisible();
+	await capture(page, "photos-upload-failed");
+});
+
 test("refused camera", async ({ openWork }) => {
 	const { page, device } = await openWork();
 	await openPhotos(page);
@@ -101,6 +119,7 @@ test("media limit", async ({ openWork }) => {
 	const photos = ["front", "left", "rear", "right", ...Array(53).fill("damage")];
 	const { page } = await openWork({ photos });
 	await openPhotos(page);
+	await expect(page.getByRole("button", { name: "Right photo," }).locator("img")).toBeVisible();
 	await capture(page, "photos-limit");
 });
 

@@ -29,7 +29,10 @@ export function useLeaveGuard(isDirty) {
 		},
 		leave() {
 			isLeavingRef.current = true;
-			navigation.goBack();
+			// A save can finish after the user has left, when going back would close another screen.
+			if (navigation.isFocused()) {
+				navigation.goBack();
+			}
 		},
 	};
 }

@@ -62,6 +62,7 @@ export function PaperFormCamera({ mission }) {
 	return (
 		<DarkScreen
 			title="Paper form"
+			sheet={<DiscardSheet guard={guard} noun="photo" />}
 			subtitle={mission.reference}
 			trailing={<TorchSwitch {...camera.torchProps} />}
 			footer={
@@ -87,7 +88,6 @@ export function PaperFormCamera({ mission }) {
 					style={styles.review}
 				/>
 			)}
-			<DiscardSheet guard={guard} noun="photo" />
 		</DarkScreen>
 	);
 }

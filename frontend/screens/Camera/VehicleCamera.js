@@ -30,6 +30,13 @@ const GUIDES = {
 	other: { title: "Anything else?", hint: "The scene, dashboard or belongings", icon: "images" },
 };
 
+const SAVED_GUIDE = {
+	title: "Photo saved",
+	hint: "Take more, or mark it",
+	icon: "checkmark-circle",
+};
+const RETAKE_GUIDE = { title: "Take it again", hint: "This replaces the last photo" };
+
 const SILHOUETTE_FILLS = {
 	body: OVERLAY_COLORS.text,
 	glass: OVERLAY_COLORS.muted,
@@ -48,7 +55,12 @@ export function VehicleCamera({ mission, initialCategory }) {
 	const lastPhoto = mission.media.find(({ id }) => id === lastPhotoId);
 	const takenCount = VEHICLE_SIDES.length - getMissingSides(mission).length;
 	const areSidesComplete = takenCount === VEHICLE_SIDES.length;
-	const guide = GUIDES[category];
+	const canAnnotate = category === "damage" && lastPhoto?.category === "damage" && !isRetaking;
+	const guide = {
+		...GUIDES[category],
+		...(canAnnotate && SAVED_GUIDE),
+		...(isRetaking && RETAKE_GUIDE),
+	};
 
 	const capture = useAction(async () => {
 		const { uri } = await camera.takePicture();
@@ -61,6 +73,10 @@ export function VehicleCamera({ mission, initialCategory }) {
 	function selectCategory(newCategory) {
 		setCategory(newCategory);
 		setIsRetaking(false);
+	}
+
+	function openAnnotation() {
+		navigation.navigate("Annotation", { missionId: mission.id, mediaId: lastPhotoId });
 	}
 
 	function toggleRetake() {
@@ -114,8 +130,11 @@ export function VehicleCamera({ mission, initialCategory }) {
 			<Viewfinder
 				{...camera.viewfinderProps}
 				subject={category}
-				title={isRetaking ? "Take it again" : guide.title}
-				hint={isRetaking ? "This replaces the last photo" : guide.hint}
+				title={guide.title}
+				hint={guide.hint}
+				action={
+					canAnnotate && { label: "Mark", "aria-label": "Mark the damage", onPress: openAnnotation }
+				}
 				symbol={
 					guide.icon ? (
 						<Icon name={guide.icon} size={28} color={OVERLAY_COLORS.active} />

@@ -1,11 +1,16 @@
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Button } from "../../components/Button.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { Text } from "../../components/Text.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { OVERLAY_COLORS } from "../../theme/colors.js";
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from "../../theme/tokens.js";
 
-/** The live picture, with `symbol`, `title` and `hint` over it to say what to photograph. */
+/** That of an upright photo. A taller preview would hide the sides of what is captured. */
+const PICTURE_ASPECT_RATIO = 3 / 4;
+
+/** The live picture, with `symbol`, `title` and `hint` to say what to photograph, and an `action`. */
 export function Viewfinder({
 	cameraRef,
 	status,
@@ -15,8 +20,11 @@ export function Viewfinder({
 	symbol,
 	title,
 	hint,
+	action,
 }) {
 	const CameraView = useServices().adapters.camera.View;
+	const isFocused = useIsFocused();
+	const { width } = useWindowDimensions();
 
 	if (status === "failed") {
 		return (
@@ -31,25 +39,29 @@ export function Viewfinder({
 	}
 	return (
 		<View style={styles.viewfinder}>
-			<CameraView
-				ref={cameraRef}
-				subject={subject}
-				isTorchOn={isTorchOn}
-				onReady={() => onStatusChange("ready")}
-				onError={() => onStatusChange("failed")}
-				style={StyleSheet.absoluteFill}
-			/>
-			{status === "starting" && (
-				<ActivityIndicator
-					size="large"
-					color={OVERLAY_COLORS.text}
-					aria-label="Starting the camera"
-					style={StyleSheet.absoluteFill}
-				/>
-			)}
-			<View accessible aria-live="polite" style={styles.guide}>
+			<View style={[styles.picture, { maxHeight: width / PICTURE_ASPECT_RATIO }]}>
+				{isFocused && (
+					<CameraView
+						ref={cameraRef}
+						subject={subject}
+						isTorchOn={isTorchOn && status === "ready"}
+						onReady={() => onStatusChange("ready")}
+						onError={() => onStatusChange("failed")}
+						style={StyleSheet.absoluteFill}
+					/>
+				)}
+				{isFocused && status === "starting" && (
+					<ActivityIndicator
+						size="large"
+						color={OVERLAY_COLORS.text}
+						aria-label="Starting the camera"
+						style={StyleSheet.absoluteFill}
+					/>
+				)}
+			</View>
+			<View style={styles.guide}>
 				{symbol}
-				<View style={styles.texts}>
+				<View accessible aria-live="polite" style={styles.texts}>
 					<Text variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
 						{title}
 					</Text>
@@ -61,14 +73,20 @@ export function Viewfinder({
 						{hint}
 					</Text>
 				</View>
+				{action && <Button isCompact {...action} />}
 			</View>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	viewfinder: { flex: 1, overflow: "hidden", padding: SPACING.md },
+	viewfinder: { flex: 1, justifyContent: "center" },
+	picture: { flex: 1, overflow: "hidden" },
 	guide: {
+		position: "absolute",
+		top: SPACING.sm,
+		left: SPACING.md,
+		right: SPACING.md,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACING.md,

@@ -9,6 +9,7 @@ import { Text } from "../../components/Text.js";
 import { useSession, useUserServices } from "../../context/SessionContext.js";
 import { getMediaTitle, listGalleryMedia } from "../../domain/gallery.js";
 import { useAction } from "../../hooks/useAction.js";
+import { useMediaUri } from "../../hooks/useMediaUri.js";
 import { useNow } from "../../hooks/useNow.js";
 import { SPACING } from "../../theme/tokens.js";
 import { joinDetails } from "../../utils/text.js";
@@ -99,6 +100,23 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 					/>
 				)
 			}
+			sheet={
+				<ConfirmSheet
+					isOpen={mediaToDelete !== null}
+					icon="trash-outline"
+					title={`Delete this ${getMediaTitle(mediaToDelete ?? media).toLowerCase()}?`}
+					subtitle={
+						media.kind === "paperForm" && media.uploadState === "uploaded"
+							? "The platform keeps the copy that was sent."
+							: "This can’t be undone."
+					}
+					confirmLabel="Delete"
+					isDestructive
+					isLoading={deletion.isRunning}
+					onConfirm={deletion.run}
+					onClose={() => setMediaToDelete(null)}
+				/>
+			}
 			footer={
 				<>
 					<View style={styles.pageRow}>
@@ -123,28 +141,20 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 							onPress={() => showPage(index + 1)}
 						/>
 					</View>
-					{editAction && <Button icon="brush" {...editAction} />}
+					{editAction && <EditButton media={media} {...editAction} />}
 				</>
 			}
 		>
 			<MediaPager items={items} index={index} onIndexChange={showPage} />
-			<ConfirmSheet
-				isOpen={mediaToDelete !== null}
-				icon="trash-outline"
-				title={`Delete this ${getMediaTitle(mediaToDelete ?? media).toLowerCase()}?`}
-				subtitle={
-					media.kind === "paperForm" && media.uploadState === "uploaded"
-						? "The platform keeps the copy that was sent."
-						: "It won’t be in the report. This can’t be undone."
-				}
-				confirmLabel="Delete"
-				isDestructive
-				isLoading={deletion.isRunning}
-				onConfirm={deletion.run}
-				onClose={() => setMediaToDelete(null)}
-			/>
 		</DarkScreen>
 	);
+}
+
+/** A photo cannot be annotated until its file is on this phone. */
+function EditButton({ media, ...buttonProps }) {
+	const { uri, isLoading } = useMediaUri(media);
+	const isFileMissing = media.kind === "photo" && !uri && !isLoading;
+	return <Button icon="brush" isDisabled={isFileMissing} {...buttonProps} />;
 }
 
 const styles = StyleSheet.create({

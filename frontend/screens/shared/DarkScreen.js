@@ -10,36 +10,50 @@ import { COMPACT_FONT_SCALE, SPACING } from "../../theme/tokens.js";
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
-/** The frame of the camera and the viewer, which are black in both themes. */
-export function DarkScreen({ title, subtitle, trailing, footer, children }) {
+/**
+ * The frame of the camera and the viewer, which are black in both themes. `sheet` is mounted outside
+ * the dark theme, because a sheet's content renders in a portal with the app's theme.
+ */
+export function DarkScreen({ sheet, ...frameProps }) {
+	return (
+		<>
+			<ThemeProvider preference="dark">
+				<Frame {...frameProps} />
+			</ThemeProvider>
+			{sheet}
+		</>
+	);
+}
+
+function Frame({ title, subtitle, trailing, footer, children }) {
 	const navigation = useNavigation();
 	const insets = useSafeAreaInsets();
 	const isFocused = useIsFocused();
 	return (
-		<ThemeProvider preference="dark">
-			<View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-				{isFocused && <StatusBar style="light" />}
-				<View style={styles.header}>
-					<IconButton
-						variant="overlay"
-						icon="chevron-back"
-						label="Back"
-						onPress={navigation.goBack}
-					/>
-					<View style={styles.titles}>
-						<Text variant="header" role="heading" {...LINE_PROPS}>
-							{title}
-						</Text>
+		<View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+			{isFocused && <StatusBar style="light" />}
+			<View style={styles.header}>
+				<IconButton
+					variant="overlay"
+					icon="chevron-back"
+					label="Back"
+					onPress={navigation.goBack}
+				/>
+				<View style={styles.titles}>
+					<Text variant="header" role="heading" {...LINE_PROPS}>
+						{title}
+					</Text>
+					{subtitle ? (
 						<Text variant="secondary" color={OVERLAY_COLORS.muted} {...LINE_PROPS}>
 							{subtitle}
 						</Text>
-					</View>
-					{trailing}
+					) : null}
 				</View>
-				<View style={styles.body}>{children}</View>
-				{footer ? <View style={styles.footer}>{footer}</View> : null}
+				{trailing}
 			</View>
-		</ThemeProvider>
+			<View style={styles.body}>{children}</View>
+			{footer ? <View style={styles.footer}>{footer}</View> : null}
+		</View>
 	);
 }
 

@@ -1,13 +1,11 @@
 import { Image } from "expo-image";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { Button } from "../../components/Button.js";
 import { ShapeLayer } from "../../components/drawing/ShapeLayer.js";
+import { EmptyState } from "../../components/EmptyState.js";
 import { Icon } from "../../components/Icon.js";
-import { Text } from "../../components/Text.js";
+import { useTheme } from "../../context/ThemeContext.js";
 import { describeError } from "../../domain/errors.js";
 import { useMediaUri } from "../../hooks/useMediaUri.js";
-import { OVERLAY_COLORS } from "../../theme/colors.js";
-import { SPACING } from "../../theme/tokens.js";
 
 /**
  * Fills its parent with a media item and its annotations, or with the reason why its file is not
@@ -43,39 +41,35 @@ export function MediaImage({ media, isThumbnail = false, hasAnnotations = true }
 }
 
 function Placeholder({ isLoading, error, refetch, isCompact }) {
+	const { colors } = useTheme();
 	if (isLoading) {
 		return (
-			<View style={styles.placeholder}>
-				<ActivityIndicator color={OVERLAY_COLORS.muted} aria-label="Loading picture" />
+			<View style={[styles.placeholder, isCompact && { backgroundColor: colors.track }]}>
+				<ActivityIndicator color={colors.muted} aria-label="Loading picture" />
+			</View>
+		);
+	}
+	const icon = error ? "cloud-offline-outline" : "time-outline";
+	if (isCompact) {
+		return (
+			<View style={[styles.placeholder, { backgroundColor: colors.track }]}>
+				<Icon name={icon} size={28} tone="neutral" />
 			</View>
 		);
 	}
 	return (
-		<View style={styles.placeholder}>
-			<Icon
-				name={error ? "cloud-offline-outline" : "time-outline"}
-				size={isCompact ? 24 : 40}
-				color={OVERLAY_COLORS.text}
-			/>
-			{!isCompact && (
-				<Text color={OVERLAY_COLORS.text} style={styles.message}>
-					{error ? describeError(error) : "This is still on the phone that took it."}
-				</Text>
-			)}
-			{!isCompact && error && <Button label="Try again" isCompact onPress={refetch} />}
-		</View>
+		<EmptyState
+			icon={icon}
+			tone="warning"
+			title={error ? "Not downloaded yet" : "Not uploaded yet"}
+			message={error ? describeError(error) : "This picture is still on the phone that took it."}
+			action={error && { label: "Try again", icon: "refresh", onPress: refetch }}
+			style={StyleSheet.absoluteFill}
+		/>
 	);
 }
 
 const styles = StyleSheet.create({
 	image: { position: "absolute", inset: 0, pointerEvents: "none" },
-	placeholder: {
-		position: "absolute",
-		inset: 0,
-		alignItems: "center",
-		justifyContent: "center",
-		gap: SPACING.md,
-		backgroundColor: OVERLAY_COLORS.scrim,
-	},
-	message: { maxWidth: 260, textAlign: "center" },
+	placeholder: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
 });
