@@ -3,6 +3,8 @@ import { SECOND_MS } from "../utils/time.js";
 const PING_INTERVAL_MS = 25 * SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
 const OPEN_STATE = 1;
+// The server closes with this code when the account or its settings have changed.
+const POLICY_VIOLATION_CODE = 1008;
 
 /** Keeps a socket open and pulls on each server event. The sync poll covers any gap. */
 export function createSocketService({ adapters, getToken, sync }) {
@@ -22,7 +24,7 @@ export function createSocketService({ adapters, getToken, sync }) {
 			sync.requestCycle();
 		};
 		socket.onmessage = handleMessage;
-		socket.onclose = reconnectLater;
+		socket.onclose = handleClose;
 		socket.onerror = reconnectLater;
 		isAwaitingAnswer = true;
 		timerId = clock.setTimeout(checkConnection, PING_INTERVAL_MS);
@@ -44,6 +46,14 @@ export function createSocketService({ adapters, getToken, sync }) {
 		if (JSON.parse(data).type !== "pong") {
 			sync.requestCycle();
 		}
+	}
+
+	function handleClose({ code }) {
+		if (code === POLICY_VIOLATION_CODE) {
+			failureCount = 0;
+			sync.requestCycle();
+		}
+		reconnectLater();
 	}
 
 	function checkConnection() {

@@ -15,7 +15,14 @@ export function getServerInstant(minutesFromStart = 0) {
 /** Returns the server's record of a repair that Alex, the signed-in user, has accepted. */
 export function createMissionRecord(overrides) {
 	const payload = { ...MISSION_INPUT, reference: "PF-204518", createdAt: getServerInstant(-12) };
-	const creation = { entity: "mission", entityId: "mission-1", op: "create", version: 1, payload };
+	const creation = {
+		id: "event-1",
+		entity: "mission",
+		entityId: "mission-1",
+		op: "create",
+		version: 1,
+		payload,
+	};
 	return { ...applySyncOp(null, creation, { user: ALEX, company: COMPANY }), ...overrides };
 }
 

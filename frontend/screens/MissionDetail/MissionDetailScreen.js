@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StatusBadge } from "../../components/Badge.js";
 import { MissionFallback } from "../../components/MissionFallback.js";
 import { Screen } from "../../components/Screen.js";
@@ -38,9 +38,17 @@ function MissionDetail({ mission }) {
 	const isFocused = useIsFocused();
 	const [isArrivalDismissed, setIsArrivalDismissed] = useState(false);
 	const unconfirmedPickup = findUnconfirmedPickup(mission);
+	const scrollRef = useRef(null);
+	const hasProblem = mission.problemReportedAt !== null;
+
+	// The notice that follows a transfer, a problem or a closing is at the top.
+	useEffect(() => {
+		scrollRef.current?.scrollTo({ y: 0 });
+	}, [mission.status, hasProblem]);
 
 	return (
 		<Screen
+			scrollRef={scrollRef}
 			title={TYPE_LABELS[mission.type].label}
 			subtitle={joinDetails(mission.reference, SOURCE_LABELS[mission.source])}
 			trailing={<StatusBadge mission={mission} />}
