@@ -41,7 +41,7 @@ const DEVICE_LIBRARIES = [
 	"react-native-view-shot",
 ];
 
-const TEST_FILES = ["**/*.test.js", "frontend/testing/**"];
+const TEST_FILES = ["**/*.test.js", "frontend/jest/**"];
 
 export default defineConfig([
 	globalIgnores([

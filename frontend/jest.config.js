@@ -7,7 +7,7 @@ function createPlatformProject(platform) {
 		preset: `jest-expo/${platform}`,
 		testMatch: ["<rootDir>/**/*.test.js"],
 		testPathIgnorePatterns: ["/node_modules/", `<rootDir>/(${NODE_DIRECTORIES.join("|")})/`],
-		setupFilesAfterEnv: ["<rootDir>/testing/setupNativeMocks.js"],
+		setupFilesAfterEnv: ["<rootDir>/jest/setupNativeMocks.js"],
 	};
 }
 

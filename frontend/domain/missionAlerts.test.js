@@ -3,7 +3,7 @@ import {
 	createMissionRecord,
 	createTransferringRecord,
 	SAM,
-} from "../testing/dispatchSamples.js";
+} from "../jest/dispatchSamples.js";
 import { getMissionAlert } from "./missionAlerts.js";
 
 const createOwn = (status) => createMissionRecord({ status });

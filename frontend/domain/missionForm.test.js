@@ -1,5 +1,5 @@
 import ruleVectors from "../../backend/api/rule-vectors.json";
-import { createFinishedMission } from "../testing/documentSamples.js";
+import { createFinishedMission } from "../jest/documentSamples.js";
 import {
 	ASSIGNEE_NONE,
 	createMissionFormSchema,

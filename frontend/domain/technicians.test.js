@@ -1,5 +1,5 @@
-import { createTechnician, getServerInstant } from "../testing/dispatchSamples.js";
-import { START_TIME_MS } from "../testing/scriptedServer.js";
+import { createTechnician, getServerInstant } from "../jest/dispatchSamples.js";
+import { START_TIME_MS } from "../jest/scriptedServer.js";
 import { describeDistance, describePresence, rankTechnicians } from "./technicians.js";
 
 const STOP = { lat: 53.9, lng: -1.5 };

@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "../App.js";
-import { createMissionRecord, receiveMission, scriptServer } from "../testing/dispatchSamples.js";
+import { createMissionRecord, receiveMission, scriptServer } from "../jest/dispatchSamples.js";
 // Makes React Query notify inside act().
-import "../testing/renderApp.js";
-import { createProblem } from "../testing/scriptedServer.js";
-import { startPhone } from "../testing/startPhone.js";
+import "../jest/renderApp.js";
+import { createProblem } from "../jest/scriptedServer.js";
+import { startPhone } from "../jest/startPhone.js";
 
 async function renderRoot(phone) {
 	render(<App services={phone.app} />);

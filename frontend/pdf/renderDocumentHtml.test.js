@@ -4,7 +4,7 @@ import {
 	createSamplePayment,
 	createSampleSignature,
 	SAMPLE_COMPANY,
-} from "../testing/documentSamples.js";
+} from "../jest/documentSamples.js";
 import { getDocumentMedia, renderDocumentHtml } from "./renderDocumentHtml.js";
 
 const IMAGE = "data:image/jpeg;base64,AAAA";

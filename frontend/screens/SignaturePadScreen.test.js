@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { drawStroke, setCanvasSize } from "../testing/drawStroke.js";
-import { renderMissionScreen } from "../testing/renderMissionScreen.js";
+import { drawStroke, setCanvasSize } from "../jest/drawStroke.js";
+import { renderMissionScreen } from "../jest/renderMissionScreen.js";
 import { SignaturePadScreen } from "./SignaturePadScreen.js";
 
 async function renderSignedPad() {

@@ -1,6 +1,6 @@
-import { ALEX, createTransferringRecord, SAM, scriptServer } from "../testing/dispatchSamples.js";
-import { createProblem } from "../testing/scriptedServer.js";
-import { startPhone } from "../testing/startPhone.js";
+import { ALEX, createTransferringRecord, SAM, scriptServer } from "../jest/dispatchSamples.js";
+import { createProblem } from "../jest/scriptedServer.js";
+import { startPhone } from "../jest/startPhone.js";
 
 const REQUEST = { toUserId: SAM.id, reason: "End of shift" };
 

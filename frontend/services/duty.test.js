@@ -4,8 +4,8 @@ import {
 	getServerInstant,
 	receiveMission,
 	scriptServer,
-} from "../testing/dispatchSamples.js";
-import { startPhone } from "../testing/startPhone.js";
+} from "../jest/dispatchSamples.js";
+import { startPhone } from "../jest/startPhone.js";
 import { HOUR_MS, SECOND_MS } from "../utils/time.js";
 
 const NEW_MISSION = createMissionRecord({ status: "assigned", assigneeId: ALEX.id });

@@ -1,4 +1,4 @@
-import { startPhone } from "../testing/startPhone.js";
+import { startPhone } from "../jest/startPhone.js";
 
 const TYPED_PICKUP = { address: "14 Kirkstall Lane", lat: null, lng: null };
 const MATCH = { status: 200, data: { address: "Kirkstall Lane, Leeds", lat: 53.8, lng: -1.6 } };

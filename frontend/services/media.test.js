@@ -1,4 +1,4 @@
-import { startPhone } from "../testing/startPhone.js";
+import { startPhone } from "../jest/startPhone.js";
 
 test("reduces a photo to 1600 pixels on its long edge", async () => {
 	const phone = await startPhone();

@@ -1,5 +1,5 @@
-import { createProblem } from "../testing/scriptedServer.js";
-import { startPhone } from "../testing/startPhone.js";
+import { createProblem } from "../jest/scriptedServer.js";
+import { startPhone } from "../jest/startPhone.js";
 
 const TERMS = { amountMinor: 4500, currency: "GBP", currencyDigits: 2, reason: "Call-out fee" };
 const DRAFT = { amount: "45", method: "cash", reason: "Call-out fee" };

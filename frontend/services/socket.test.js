@@ -1,4 +1,4 @@
-import { startPhone } from "../testing/startPhone.js";
+import { startPhone } from "../jest/startPhone.js";
 
 const countPulls = (phone) => phone.server.listRequests("/missions").length;
 

@@ -1,4 +1,4 @@
-import { startPhone } from "../testing/startPhone.js";
+import { startPhone } from "../jest/startPhone.js";
 
 async function startMission(options, changes) {
 	const phone = await startPhone(options);

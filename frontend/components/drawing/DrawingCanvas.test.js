@@ -2,7 +2,7 @@ import { render } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SKETCH_SIZE } from "../../domain/drawing/drawing.js";
-import { drawStroke, setCanvasSize } from "../../testing/drawStroke.js";
+import { drawStroke, setCanvasSize } from "../../jest/drawStroke.js";
 import { DrawingCanvas } from "./DrawingCanvas.js";
 import { useDrawing } from "./useDrawing.js";
 

@@ -1,9 +1,9 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { App } from "../../App.js";
-import { pressControl, typeText } from "../../testing/formActions.js";
-import { renderApp } from "../../testing/renderApp.js";
-import { createProblem } from "../../testing/scriptedServer.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { pressControl, typeText } from "../../jest/formActions.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { createProblem } from "../../jest/scriptedServer.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { ChangePasswordScreen } from "./ChangePasswordScreen.js";
 
 const LINK = "layby://invitation?email=jo%40example.com&code=7K4M-92QD";

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { useEffect, useEffectEvent } from "react";
-import { renderMissionScreen } from "../../testing/renderMissionScreen.js";
+import { renderMissionScreen } from "../../jest/renderMissionScreen.js";
 import { CameraScreen } from "./CameraScreen.js";
 
 function renderCamera(category, options) {

@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
-import { pressControl, typeText } from "../../testing/formActions.js";
-import { renderApp } from "../../testing/renderApp.js";
-import { COMPANY, createProblem } from "../../testing/scriptedServer.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { pressControl, typeText } from "../../jest/formActions.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { COMPANY, createProblem } from "../../jest/scriptedServer.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { CompanySettingsScreen } from "./CompanySettingsScreen.js";
 
 async function renderScreen({ refusal } = {}) {

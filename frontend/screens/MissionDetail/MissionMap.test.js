@@ -4,9 +4,9 @@ import {
 	createTechnician,
 	SAM,
 	scriptServer,
-} from "../../testing/dispatchSamples.js";
-import { renderApp } from "../../testing/renderApp.js";
-import { startPhone } from "../../testing/startPhone.js";
+} from "../../jest/dispatchSamples.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { MissionMap } from "./MissionMap.js";
 
 async function renderMarkers(phone, overrides) {

@@ -1,12 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import {
-	ALEX,
-	createTransferringRecord,
-	SAM,
-	scriptServer,
-} from "../../testing/dispatchSamples.js";
-import { renderApp } from "../../testing/renderApp.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { ALEX, createTransferringRecord, SAM, scriptServer } from "../../jest/dispatchSamples.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { HOUR_MS, MINUTE_MS } from "../../utils/time.js";
 import { TransferNotice } from "./TransferNotice.js";
 

@@ -1,12 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import {
-	createMissionRecord,
-	createTechnician,
-	scriptServer,
-} from "../../testing/dispatchSamples.js";
-import { renderApp } from "../../testing/renderApp.js";
-import { createProblem } from "../../testing/scriptedServer.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { createMissionRecord, createTechnician, scriptServer } from "../../jest/dispatchSamples.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { createProblem } from "../../jest/scriptedServer.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { TransferSheet } from "./TransferSheet.js";
 
 const TRANSFER_URL = "/missions/mission-1/transfers";

@@ -4,9 +4,9 @@ import {
 	getServerInstant,
 	receiveMission,
 	scriptServer,
-} from "../../testing/dispatchSamples.js";
-import { renderApp } from "../../testing/renderApp.js";
-import { startPhone } from "../../testing/startPhone.js";
+} from "../../jest/dispatchSamples.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { PaymentDetailScreen } from "./PaymentDetailScreen.js";
 
 const ATTEMPTS_URL = "/missions/mission-1/payments/payment-1/card-attempts";

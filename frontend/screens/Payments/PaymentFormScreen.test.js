@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import PickerSelect from "react-native-picker-select";
-import { renderApp } from "../../testing/renderApp.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { PaymentFormScreen } from "./PaymentFormScreen.js";
 
 const DRAFT = { amount: "19,99", method: "cheque", reason: "Fuel" };

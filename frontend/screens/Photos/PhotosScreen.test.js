@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { getServerInstant, scriptServer } from "../../testing/dispatchSamples.js";
-import { renderMissionScreen } from "../../testing/renderMissionScreen.js";
-import { createProblem } from "../../testing/scriptedServer.js";
+import { getServerInstant, scriptServer } from "../../jest/dispatchSamples.js";
+import { renderMissionScreen } from "../../jest/renderMissionScreen.js";
+import { createProblem } from "../../jest/scriptedServer.js";
 import { PhotosScreen } from "./PhotosScreen.js";
 
 function renderPhotos(prepare) {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { scriptServer } from "../../testing/dispatchSamples.js";
-import { renderApp } from "../../testing/renderApp.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { scriptServer } from "../../jest/dispatchSamples.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { SettingsScreen } from "./SettingsScreen.js";
 
 test.each([

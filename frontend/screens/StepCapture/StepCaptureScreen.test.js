@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AUTOSAVE_DELAY_MS } from "../../hooks/useAutosave.js";
-import { renderApp } from "../../testing/renderApp.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { StepCaptureScreen } from "./StepCaptureScreen.js";
 
 const GARAGE = { garageName: "Calder Motors", address: "Dewsbury Road", lat: 53.7, lng: -1.5 };

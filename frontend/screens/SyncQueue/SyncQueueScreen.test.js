@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { renderApp } from "../../testing/renderApp.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { SyncQueueScreen } from "./SyncQueueScreen.js";
 
 const PLATE_REJECTION = {

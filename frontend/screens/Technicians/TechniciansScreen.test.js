@@ -5,9 +5,9 @@ import {
 	receiveMission,
 	SAM,
 	scriptServer,
-} from "../../testing/dispatchSamples.js";
-import { renderApp } from "../../testing/renderApp.js";
-import { startPhone } from "../../testing/startPhone.js";
+} from "../../jest/dispatchSamples.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { TechniciansScreen } from "./TechniciansScreen.js";
 
 async function startDispatcherPhone() {

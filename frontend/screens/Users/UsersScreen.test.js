@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, screen } from "@testing-library/react-native";
-import { pressControl, typeText } from "../../testing/formActions.js";
-import { renderApp } from "../../testing/renderApp.js";
-import { createProblem } from "../../testing/scriptedServer.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { pressControl, typeText } from "../../jest/formActions.js";
+import { renderApp } from "../../jest/renderApp.js";
+import { createProblem } from "../../jest/scriptedServer.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { UserDetailScreen } from "./UserDetailScreen.js";
 import { UsersScreen } from "./UsersScreen.js";
 

@@ -1,5 +1,5 @@
-import { START_TIME_MS } from "../../testing/scriptedServer.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { START_TIME_MS } from "../../jest/scriptedServer.js";
+import { startPhone } from "../../jest/startPhone.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../utils/time.js";
 
 async function pullPage(phone, page) {

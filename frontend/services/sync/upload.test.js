@@ -1,5 +1,5 @@
-import { createProblem } from "../../testing/scriptedServer.js";
-import { startPhone } from "../../testing/startPhone.js";
+import { createProblem } from "../../jest/scriptedServer.js";
+import { startPhone } from "../../jest/startPhone.js";
 
 const SIDES = ["front", "rear", "left", "right"];
 
