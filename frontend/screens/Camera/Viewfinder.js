@@ -80,7 +80,7 @@ export function Viewfinder({
 }
 
 const styles = StyleSheet.create({
-	viewfinder: { flex: 1, justifyContent: "center" },
+	viewfinder: { flex: 1, justifyContent: "flex-end" },
 	picture: { flex: 1, overflow: "hidden" },
 	guide: {
 		position: "absolute",

@@ -80,8 +80,6 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 		return <DarkScreen title="Photos" subtitle="No pictures left" />;
 	}
 	const editAction = canRecord && getEditAction();
-	const upload = getUploadLabel(media);
-	const uploadTone = UPLOAD_TONES[media.uploadState];
 
 	return (
 		<DarkScreen
@@ -127,12 +125,7 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 							isDisabled={index === 0}
 							onPress={() => showPage(index - 1)}
 						/>
-						<View style={styles.upload}>
-							<Icon name={upload.icon} tone={uploadTone} size={18} />
-							<Text variant="label" tone={uploadTone} style={styles.uploadText}>
-								{upload.label}
-							</Text>
-						</View>
+						<UploadStatus media={media} onOpenQueue={() => navigation.navigate("SyncQueue")} />
 						<IconButton
 							variant="overlay"
 							icon="arrow-forward"
@@ -147,6 +140,31 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 		>
 			<MediaPager items={items} index={index} onIndexChange={showPage} />
 		</DarkScreen>
+	);
+}
+
+function UploadStatus({ media, onOpenQueue }) {
+	const { label, icon } = getUploadLabel(media);
+	const tone = UPLOAD_TONES[media.uploadState];
+	if (media.uploadState === "failed") {
+		return (
+			<Button
+				variant="text"
+				tone={tone}
+				icon={icon}
+				label={`${label}: see why`}
+				onPress={onOpenQueue}
+				style={styles.upload}
+			/>
+		);
+	}
+	return (
+		<View style={styles.upload}>
+			<Icon name={icon} tone={tone} size={18} />
+			<Text variant="label" tone={tone} style={styles.uploadText}>
+				{label}
+			</Text>
+		</View>
 	);
 }
 
