@@ -9,17 +9,17 @@ import {
 import { ROLE_LABELS } from "./labels.js";
 
 export const MODULE_LABELS = {
-	payments: { label: "Payments", icon: "card-outline", summary: "Card, cash, cheque and transfer" },
+	payments: { label: "Payments", icon: "card-outline", summary: "Collect from members" },
 	dispatch: {
 		label: "Dispatch",
 		icon: "swap-horizontal",
-		summary: "Assign and transfer missions",
+		summary: "Assign and transfer work",
 	},
-	sketches: { label: "Sketches", icon: "brush-outline", summary: "Draw the scene or the damage" },
+	sketches: { label: "Sketches", icon: "brush-outline", summary: "Draw scene or damage" },
 	paperForm: {
 		label: "Paper forms",
 		icon: "document-outline",
-		summary: "Send a photo to the platform",
+		summary: "Photograph and send",
 	},
 };
 
@@ -29,7 +29,7 @@ export const ROLE_SUMMARIES = {
 	admin: "Does what a dispatcher does, and manages users and company settings.",
 };
 
-export const UNKNOWN_CURRENCY_MESSAGE = "Enter a three-letter currency code, such as GBP or EUR.";
+export const UNKNOWN_CURRENCY_MESSAGE = "That isn’t a currency code. Use one such as GBP or EUR.";
 
 /** The company's text settings. `address`, `phone` and `email` are those of its `contact`. */
 export const companySettingSchemas = {

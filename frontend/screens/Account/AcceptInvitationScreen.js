@@ -42,7 +42,7 @@ function InvitationForm({ email = "", code = "" }) {
 					message={
 						code
 							? "Your invitation is filled in. Choose a password to finish."
-							: "Enter the code from your invitation e-mail and choose a password."
+							: "Enter the code that you were sent, and choose a password."
 					}
 				/>
 				<FormField

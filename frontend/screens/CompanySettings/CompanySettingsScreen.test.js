@@ -60,7 +60,7 @@ test("explains a currency that the server does not know", async () => {
 	typeText("Currency", "ukp");
 	await pressControl(phone, "Save");
 
-	expect(screen.getByText(/three-letter currency code/)).toBeOnTheScreen();
+	expect(screen.getByText(/isn’t a currency code/)).toBeOnTheScreen();
 });
 
 test("is read-only offline", async () => {

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { Badge } from "../../components/Badge.js";
 import { Button } from "../../components/Button.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Sheet } from "../../components/Sheet.js";
@@ -35,12 +34,11 @@ export function InvitationRow({ invitation, nowMs, isDisabled }) {
 	return (
 		<>
 			<ListRow
-				icon="mail-outline"
+				icon={isExpired ? "time-outline" : "mail-outline"}
 				tone={tone}
 				title={displayName}
-				subtitle={email}
-				trailing={isExpired && <Badge label="Expired" icon="time" tone="danger" />}
-				hasChevron={!isExpired}
+				subtitle={isExpired ? "Expired. Tap to resend." : email}
+				subtitleTone={isExpired ? "danger" : undefined}
 				isDisabled={isDisabled}
 				onPress={() => setIsOpen(true)}
 			/>

@@ -39,7 +39,7 @@ export function UserDetailScreen({ route }) {
 	const isProtected = isLastAdministrator(users, user);
 
 	return (
-		<Screen title="User" subtitle={company.name} trailing={isSaving && <SavingBadge />}>
+		<Screen title={user.displayName} subtitle={company.name} trailing={isSaving && <SavingBadge />}>
 			{isOffline && <OfflineSettingsNotice />}
 			<Card>
 				<UserSummary user={user} />
