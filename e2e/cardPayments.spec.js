@@ -34,7 +34,7 @@ test("card payment: an approved card is captured with the terminal's reference",
 	await terminal.answerPayment("approve");
 
 	await expectHeading(page, "Card approved");
-	await expect(getButton(page, "Void payment")).toBeHidden();
+	await expect(getButton(page, "Void")).toBeHidden();
 	const { payments: charges } = await terminal.getState();
 	expect(charges).toMatchObject([{ amount: 45.5, currency: "GBP", result: "Approved" }]);
 	expect((await platform.getMission(mission.id)).payments).toMatchObject([

@@ -119,12 +119,31 @@ test("a payment is voided with a reason", async ({ company, seedMission, openApp
 	await openPayments(page, mission);
 	await getButton(page, /£45\.00/).click();
 
-	await getButton(page, "Void payment").click();
+	await getButton(page, "Void").click();
 	await getButton(page, "Wrong amount").click();
-	await getButton(page.getByRole("dialog"), "Void payment").click();
+	await getButton(page, "Void payment").click();
 
 	await expectHeading(page, "Payment voided");
 	await pollPayments(platform, mission).toMatchObject([
 		{ state: "voided", voidReason: "Wrong amount" },
 	]);
+});
+
+test("Finish warns about a card that was not charged and opens it", async ({
+	company,
+	seedMission,
+	openApp,
+}) => {
+	const mission = await seedMission({
+		status: "delivered",
+		isComplete: true,
+		payments: [{ method: "card" }],
+	});
+	const { page } = await openApp(company.technician);
+	await openMission(page, mission);
+
+	await getButton(page, /^Finish/).click();
+	await getButton(page, /Card payment of £45\.00/).click();
+
+	await expectHeading(page, "Not charged yet");
 });

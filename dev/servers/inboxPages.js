@@ -1,11 +1,16 @@
 import { html, renderPage } from "./page.js";
 
 function renderMessageRow(message) {
+	const links = message.attachments.map(
+		({ path, filename }) => html`<a href="${path}" target="_blank" title="${filename}">Open</a> `,
+	);
 	return html`<tr>
-		<td class="muted">${new Date(message.receivedAt).toLocaleTimeString("en-GB")}</td>
-		<td>${message.to.join(", ")}</td>
-		<td><a href="/messages/${message.id}">${message.subject || "No subject"}</a></td>
-		<td>${message.attachments.map(renderAttachmentLink)}</td>
+		<td class="compact muted">${new Date(message.receivedAt).toLocaleTimeString("en-GB")}</td>
+		<td>
+			<a href="/messages/${message.id}">${message.subject || "No subject"}</a>
+			<div class="muted">To ${message.to.join(", ")}</div>
+		</td>
+		<td class="compact">${links}</td>
 	</tr>`;
 }
 
@@ -26,9 +31,8 @@ export function renderInboxPage(messages, refusals) {
 	const messageTable = html`<table>
 		<tr>
 			<th>Time</th>
-			<th>To</th>
-			<th>Subject</th>
-			<th>Attachment</th>
+			<th>Message</th>
+			<th class="compact">Attachment</th>
 		</tr>
 		${messages.map(renderMessageRow)}
 	</table>`;

@@ -28,7 +28,7 @@ const STYLES = new Markup(`
 		--border: #1e2940; --text: #f4f7fb; --muted: #9aa8c0; --link: #7ab2ff; } }
 	* { box-sizing: border-box; }
 	body { max-width: 880px; margin: 0 auto; padding: 32px 16px; background: var(--background);
-		color: var(--text); font: 15px/1.5 system-ui, Roboto, sans-serif; }
+		color: var(--text); font: 15px/1.5 Roboto, system-ui, sans-serif; }
 	h1 { margin: 0 0 16px; font-size: 26px; }
 	h2 { margin: 0 0 8px; font-size: 17px; }
 	a { color: var(--link); font-weight: 600; text-decoration: none; }
@@ -45,6 +45,7 @@ const STYLES = new Markup(`
 	button.primary { border-color: #1663f0; background: #1663f0; color: #fff; }
 	iframe { width: 100%; height: 560px; border: 0; border-radius: 12px; background: #fff; }
 	pre { font: inherit; white-space: pre-wrap; }
+	.compact { width: 1%; white-space: nowrap; }
 	.muted { color: var(--muted); }
 `);
 

@@ -45,10 +45,10 @@ test("taking cash", async ({ company, seedMission, openApp }) => {
 	await expectHeading(page, "Payment validated");
 	await capture(page, "payment-validated");
 
-	await getButton(page, "Void payment").click();
+	await getButton(page, "Void").click();
 	await getButton(page, "Wrong amount").click();
 	await capture(page, "payment-void");
-	await getButton(page.getByRole("dialog"), "Void payment").click();
+	await getButton(page, "Void payment").click();
 	await expectHeading(page, "Payment voided");
 	await capture(page, "payment-voided");
 });

@@ -27,7 +27,7 @@ export function formatMoney(amountMinor, currency, currencyDigits) {
 }
 
 /** Returns the sign that `formatMoney` prints for the currency, such as "£" or "CHF". */
-export function getCurrencySymbol(currency) {
+function getCurrencySymbol(currency) {
 	return formatMoney(0, currency, 0).replace(/[0\s]/g, "");
 }
 

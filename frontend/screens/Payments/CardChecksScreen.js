@@ -96,6 +96,7 @@ function AttemptCard({ reference, terminalId, payment, onSettled }) {
 				tone="success"
 				title={`Was ${amount} charged?`}
 				reasonLabel="Reference on the receipt"
+				missingReasonMessage="Enter the reference from the terminal or your card provider."
 				confirmLabel="Record as charged"
 				{...sheetProps}
 			/>

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { Button } from "../../components/Button.js";
+import { ActionRow } from "../../components/ActionRow.js";
 import { ConfirmSheet } from "../../components/ConfirmSheet.js";
 import { Notice } from "../../components/Notice.js";
 import { Screen } from "../../components/Screen.js";
@@ -85,7 +85,7 @@ function PaymentDetail({ mission, canRecord, payment, unresolvedPayment, shouldC
 	});
 	useEffect(() => chargeIfDue(), []);
 
-	function getFooterButton() {
+	function getPrimaryButton() {
 		if (canCharge) {
 			const label = stage === "uncharged" ? "Charge the card" : "Try again";
 			return { label, icon: "card", isDisabled: Boolean(cardRestriction), onPress: charge.run };
@@ -115,7 +115,19 @@ function PaymentDetail({ mission, canRecord, payment, unresolvedPayment, shouldC
 		<Screen
 			title={TITLE}
 			subtitle={joinDetails(mission.vehicle.plate, mission.member.name)}
-			footer={<FooterButton {...getFooterButton()} />}
+			footer={
+				<Footer
+					primary={getPrimaryButton()}
+					secondary={
+						canChange &&
+						isVoidable(payment) && {
+							label: "Void",
+							tone: "danger",
+							onPress: () => setIsVoiding(true),
+						}
+					}
+				/>
+			}
 		>
 			<PaymentStatus payment={payment} stage={stage} />
 			{canCharge && cardRestriction && <Notice tone="warning" message={cardRestriction} />}
@@ -131,15 +143,6 @@ function PaymentDetail({ mission, canRecord, payment, unresolvedPayment, shouldC
 				payment={payment}
 				signature={mission.media.find(({ id }) => id === payment.memberSignatureId)}
 			/>
-			{canChange && isVoidable(payment) && (
-				<Button
-					label="Void payment"
-					icon="ban"
-					variant="secondary"
-					tone="danger"
-					onPress={() => setIsVoiding(true)}
-				/>
-			)}
 			<ConfirmSheet
 				isOpen={isVoiding}
 				icon="ban"
@@ -158,8 +161,13 @@ function PaymentDetail({ mission, canRecord, payment, unresolvedPayment, shouldC
 	);
 }
 
-/** Its action changes under the finger, so the second tap of a double tap must not reach it. */
-function FooterButton(buttonProps) {
-	const isGuarded = useTapGuard(buttonProps.label);
-	return <Button {...buttonProps} {...(isGuarded && { disabled: true })} />;
+/** The primary action changes under the finger, so the second tap of a double tap must not reach it. */
+function Footer({ primary, secondary }) {
+	const isGuarded = useTapGuard(primary.label);
+	return (
+		<ActionRow
+			primary={isGuarded ? { ...primary, disabled: true } : primary}
+			secondary={secondary}
+		/>
+	);
 }

@@ -10,7 +10,7 @@ const STAGES = {
 	validated: { title: "Payment validated", message: "The member has signed for it." },
 	captured: { title: "Card approved", message: "The member’s card was charged." },
 	voided: { title: "Payment voided", message: "It no longer counts on this mission." },
-	uncharged: { title: "Not charged yet", message: "The member has signed. Their card is next." },
+	uncharged: { title: "Not charged yet", message: "The member has signed for it." },
 	sending: { title: "Contacting the terminal", message: "This takes a moment.", isBusy: true },
 	waiting: {
 		title: "Waiting for the card",
