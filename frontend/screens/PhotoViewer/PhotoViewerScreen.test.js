@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { scriptServer } from "../../testing/dispatchSamples.js";
-import { renderMissionScreen } from "../../testing/renderMissionScreen.js";
-import { createProblem } from "../../testing/scriptedServer.js";
+import { scriptServer } from "../../jest/dispatchSamples.js";
+import { renderMissionScreen } from "../../jest/renderMissionScreen.js";
+import { createProblem } from "../../jest/scriptedServer.js";
 import { PhotoViewerScreen } from "./PhotoViewerScreen.js";
 
 /** Opens the viewer on the photo of the last category. */
