@@ -175,3 +175,20 @@ test("card payment: it is unavailable offline, with the reason", async ({
 	await expect(page.getByText("Card needs a connection.")).toBeVisible();
 	await expect(page.getByRole("option")).toHaveText(["Choose", "Cash", "Cheque", "Bank transfer"]);
 });
+
+test("the terminal page approves a waiting payment", async ({
+	phone,
+	page: terminalPage,
+	company,
+	stack,
+}) => {
+	await takePayment(phone.page, { method: "Card" });
+	await terminalPage.goto(stack.cardTerminalsUrl);
+
+	await getButton(
+		terminalPage.locator("section", { hasText: company.terminalId }),
+		"Approve",
+	).click();
+
+	await expectHeading(phone.page, "Card approved");
+});

@@ -32,6 +32,7 @@ function ConfirmForm({
 	isLoading = false,
 	reasonLabel,
 	reasonSuggestions = [],
+	missingReasonMessage = "Give a reason.",
 	onConfirm,
 	onClose,
 	children,
@@ -69,7 +70,7 @@ function ConfirmForm({
 					value={reason}
 					onChangeText={setReason}
 					returnKeyType="done"
-					error={isSubmitted && isReasonMissing ? "Give a reason." : undefined}
+					error={isSubmitted && isReasonMissing ? missingReasonMessage : undefined}
 				/>
 			)}
 			<Button

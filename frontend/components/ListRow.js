@@ -17,6 +17,7 @@ export function ListRow({
 	tone,
 	titleTone,
 	subtitleTone,
+	subtitleLineCount,
 	value,
 	leading,
 	trailing,
@@ -34,7 +35,7 @@ export function ListRow({
 					{title}
 				</Text>
 				{subtitle ? (
-					<Text variant="secondary" tone={subtitleTone}>
+					<Text variant="secondary" tone={subtitleTone} numberOfLines={subtitleLineCount}>
 						{subtitle}
 					</Text>
 				) : null}
