@@ -1,6 +1,7 @@
 package realtime_test
 
 import (
+	"context"
 	"io"
 	"log/slog"
 	"net"
@@ -120,7 +121,7 @@ type redisProxy struct {
 
 func startRedisProxy(t *testing.T) *redisProxy {
 	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	proxy := &redisProxy{options: getRedisOptions(t)}
 	redisAddress := proxy.options.Addr
@@ -136,20 +137,20 @@ func startRedisProxy(t *testing.T) *redisProxy {
 			if err != nil {
 				return
 			}
-			proxy.forward(client, redisAddress)
+			proxy.forward(t.Context(), client, redisAddress)
 		}
 	}()
 	return proxy
 }
 
-func (p *redisProxy) forward(client net.Conn, redisAddress string) {
+func (p *redisProxy) forward(ctx context.Context, client net.Conn, redisAddress string) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	if p.isDown {
 		_ = client.Close()
 		return
 	}
-	upstream, err := net.Dial("tcp", redisAddress)
+	upstream, err := new(net.Dialer).DialContext(ctx, "tcp", redisAddress)
 	if err != nil {
 		_ = client.Close()
 		return

@@ -146,7 +146,7 @@ func TestAcceptRefusesAfterClose(t *testing.T) {
 	hub := startHub(t, realtime.Options{})
 	hub.Close()
 
-	err := hub.Accept(httptest.NewRecorder(), httptest.NewRequest(http.MethodGet, "/ws", nil), newSession(uuid.New()))
+	err := hub.Accept(httptest.NewRecorder(), httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/ws", nil), newSession(uuid.New()))
 
 	assert.ErrorIs(t, err, realtime.ErrClosed)
 }
@@ -155,7 +155,7 @@ func TestAcceptRefusesPlainRequestWithoutWriting(t *testing.T) {
 	hub := startHub(t, realtime.Options{})
 	recorder := httptest.NewRecorder()
 
-	err := hub.Accept(recorder, httptest.NewRequest(http.MethodGet, "/ws", nil), newSession(uuid.New()))
+	err := hub.Accept(recorder, httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/ws", nil), newSession(uuid.New()))
 
 	assert.ErrorAs(t, err, &websocket.HandshakeError{})
 	assert.Empty(t, recorder.Body.String())

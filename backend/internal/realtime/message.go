@@ -45,7 +45,11 @@ func (m clientMessage) getPosition() *company.Position {
 		Lng *float64  `json:"lng"`
 		At  time.Time `json:"at"`
 	}
-	if err := json.Unmarshal(m.Data, &data); err != nil || data.Lat == nil || data.Lng == nil || data.At.IsZero() {
+	if err := json.Unmarshal(m.Data, &data); err != nil || data.Lat == nil || data.Lng == nil {
+		return nil
+	}
+	// This covers a missing time, and one whose negative UTC year would fail every response that holds it.
+	if data.At.Unix() < 0 {
 		return nil
 	}
 	coordinates := geo.Coordinates{Lat: *data.Lat, Lng: *data.Lng}

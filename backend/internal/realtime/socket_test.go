@@ -25,6 +25,7 @@ func TestSocketReportsOnlyValidPositions(t *testing.T) {
 		"event without position": {`{"type":"mission:event","data":{"lat":null,"lng":null,"at":"2027-01-10T09:00:00Z"}}`, nil},
 		"latitude out of range":  {`{"type":"location","data":{"lat":91,"lng":0,"at":"2027-01-10T09:00:00Z"}}`, nil},
 		"missing time":           {`{"type":"location","data":{"lat":53.8,"lng":0}}`, nil},
+		"negative UTC year":      {`{"type":"location","data":{"lat":53.8,"lng":0,"at":"0000-01-01T00:00:00+05:00"}}`, nil},
 		"unknown type":           {`{"type":"other","data":{"lat":53.8,"lng":0,"at":"2027-01-10T09:00:00Z"}}`, nil},
 		"invalid JSON":           {`{"type":`, nil},
 	}

@@ -40,7 +40,7 @@ type discardingRecorder struct{ *httptest.ResponseRecorder }
 func (discardingRecorder) Write(content []byte) (int, error) { return len(content), nil }
 
 func (f *fixture) measureRequest(caller actor, method, path string, header http.Header, body io.Reader) (status int, allocatedBytes uint64) {
-	request := httptest.NewRequest(method, path, body)
+	request := httptest.NewRequestWithContext(f.t.Context(), method, path, body)
 	request.Header.Set("Content-Type", header.Get("Content-Type"))
 	request.Header.Set("Authorization", "Bearer "+f.clients[caller].Token)
 	recorder := discardingRecorder{httptest.NewRecorder()}
