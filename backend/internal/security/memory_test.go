@@ -115,19 +115,27 @@ func TestDenseJSONAtTheLimitHasBoundedAllocation(t *testing.T) {
 	f := newFixture(t, newServer(t))
 	emptyObjects := "[" + strings.Repeat("{},", (2*mebibyte-kibibyte)/3) + "{}]"
 	operation := `{"ops":[{"id":"` + uuid.NewString() + `","entity":"mission","op":"update","entityId":"` + f.mission.ID.String() + `","payload":`
-	for _, request := range []struct {
-		caller     actor
-		path, body string
-	}{
-		{anonymous, "/auth/login", `{"email":` + emptyObjects + `}`},
-		{assignee, "/sync", `{"ops":` + emptyObjects + `}`},
-		{assignee, "/sync", strings.Repeat("[", 2*mebibyte)},
-		{assignee, "/sync", operation + `{"notes":` + emptyObjects + `}}]}`},
+	for _, body := range []string{
+		`{"ops":` + emptyObjects + `}`,
+		strings.Repeat("[", 2*mebibyte),
+		operation + `{"notes":` + emptyObjects + `}}]}`,
 	} {
-		status, allocatedBytes := f.measureRequest(request.caller, http.MethodPost, request.path, jsonHeader, strings.NewReader(request.body))
+		status, allocatedBytes := f.measureRequest(assignee, http.MethodPost, "/sync", jsonHeader, strings.NewReader(body))
 
-		assert.Less(t, status, http.StatusInternalServerError, request.body[:20])
-		assert.Less(t, allocatedBytes, uint64(256*mebibyte), request.body[:20])
+		assert.Less(t, status, http.StatusInternalServerError, body[:20])
+		assert.Less(t, allocatedBytes, uint64(256*mebibyte), body[:20])
+	}
+}
+
+func TestBodyOfPublicRouteIsReadOnlyUpTo16KiB(t *testing.T) {
+	f := newFixture(t, newServer(t))
+	for _, path := range []string{"/auth/login", "/auth/password-reset", "/auth/password-reset/confirm", "/auth/invitation"} {
+		body := &endlessReader{}
+
+		status, _ := f.measureRequest(anonymous, http.MethodPost, path, jsonHeader, body)
+
+		assert.Equal(t, http.StatusRequestEntityTooLarge, status, path)
+		assert.LessOrEqual(t, body.byteCount, 16*kibibyte+1, path)
 	}
 }
 
