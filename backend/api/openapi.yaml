@@ -450,6 +450,46 @@ paths:
                     type: array
                     items: { $ref: "#/components/schemas/UnknownCardAttempt" }
         default: { $ref: "#/components/responses/Error" }
+  /collections:
+    get:
+      operationId: listCollectionTotals
+      summary: Gives an administrator what each user collected in a period. Needs the payments module.
+      parameters:
+        - $ref: "#/components/parameters/PeriodFrom"
+        - $ref: "#/components/parameters/PeriodTo"
+      responses:
+        "200":
+          description: One total per user, method and currency, by user name. A card counts once captured; voided and failed payments do not.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [totals]
+                properties:
+                  totals:
+                    type: array
+                    items: { $ref: "#/components/schemas/CollectionTotal" }
+        default: { $ref: "#/components/responses/Error" }
+  /collections/own:
+    get:
+      operationId: listOwnPayments
+      summary: Lists the payments that the caller recorded in a period, whoever holds their missions now. Needs the payments module.
+      parameters:
+        - $ref: "#/components/parameters/PeriodFrom"
+        - $ref: "#/components/parameters/PeriodTo"
+      responses:
+        "200":
+          description: Every state, oldest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [payments]
+                properties:
+                  payments:
+                    type: array
+                    items: { $ref: "#/components/schemas/OwnPayment" }
+        default: { $ref: "#/components/responses/Error" }
 
   /company:
     patch:
@@ -663,6 +703,18 @@ components:
     PaymentId: { name: paymentId, in: path, required: true, schema: { type: string, format: uuid } }
     InvitationId:
       { name: invitationId, in: path, required: true, schema: { type: string, format: uuid } }
+    PeriodFrom:
+      name: from
+      in: query
+      required: true
+      description: The start of the period, which it includes. It is compared with a payment's `createdAt`.
+      schema: { type: string, format: date-time }
+    PeriodTo:
+      name: to
+      in: query
+      required: true
+      description: The end of the period, which it excludes; at most 32 days after `from`.
+      schema: { type: string, format: date-time }
     Since:
       name: since
       in: query
@@ -1019,6 +1071,11 @@ components:
         deliveryAddress: { type: string, maxLength: 300, nullable: true }
         recipientName: { type: string, maxLength: 300, nullable: true }
         deliveryOdometer: { $ref: "#/components/schemas/Odometer" }
+    RepairMissionId:
+      type: string
+      format: uuid
+      nullable: true
+      description: On a tow, the company's repair that left the vehicle unfixed. It is set at creation and never changes.
     MissionInput:
       type: object
       description: |
@@ -1035,6 +1092,7 @@ components:
         notes: { $ref: "#/components/schemas/Paragraph" }
         createdAt: { type: string, format: date-time }
         assigneeId: { type: string, format: uuid, nullable: true }
+        repairMissionId: { $ref: "#/components/schemas/RepairMissionId" }
     MissionPatch:
       type: object
       description: The payload of `mission` `update`. `member`, `vehicle` and `typeData` merge by property; the others are replaced whole.
@@ -1060,6 +1118,7 @@ components:
           assigneeName,
           assignmentVersion,
           createdBy,
+          repairMissionId,
           member,
           vehicle,
           pickup,
@@ -1091,6 +1150,7 @@ components:
           { type: integer, description: Starts at 1 and rises with each change of assignee. }
         createdBy:
           { type: string, format: uuid, nullable: true, description: Null for a platform mission. }
+        repairMissionId: { $ref: "#/components/schemas/RepairMissionId" }
         member: { $ref: "#/components/schemas/Member" }
         vehicle: { $ref: "#/components/schemas/Vehicle" }
         pickup: { $ref: "#/components/schemas/Pickup" }
@@ -1413,6 +1473,29 @@ components:
             createdBy: { type: string, format: uuid }
             createdByName: { type: string }
             isLate: { type: boolean }
+    CollectionTotal:
+      type: object
+      required: [userId, userName, method, currency, currencyDigits, amountMinor, paymentCount]
+      properties:
+        userId: { type: string, format: uuid }
+        userName: { type: string }
+        method: { $ref: "#/components/schemas/PaymentMethod" }
+        currency: { type: string }
+        currencyDigits: { type: integer }
+        amountMinor: { type: integer, format: int64 }
+        paymentCount: { type: integer }
+    OwnPayment:
+      type: object
+      required: [id, reference, method, state, currency, currencyDigits, amountMinor, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        reference: { type: string, description: The mission's reference. }
+        method: { $ref: "#/components/schemas/PaymentMethod" }
+        state: { $ref: "#/components/schemas/PaymentState" }
+        currency: { type: string }
+        currencyDigits: { type: integer }
+        amountMinor: { type: integer, format: int64 }
+        createdAt: { type: string, format: date-time }
     UnknownCardAttempt:
       type: object
       required: [reference, terminalId, payment]

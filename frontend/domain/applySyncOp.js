@@ -50,6 +50,7 @@ function createMission({ id, entityId, payload }, { user, company }) {
 		assigneeName: isOwn ? user.displayName : null,
 		assignmentVersion: 1,
 		createdBy: user.id,
+		repairMissionId: payload.repairMissionId ?? null,
 		member: { name: "", phone: "", email: "", ...payload.member },
 		vehicle: { plate: "", make: "", model: "", vin: null, ...payload.vehicle },
 		pickup: { ...EMPTY_STOP, ...payload.pickup },

@@ -16,6 +16,7 @@ import (
 	"layby/internal/account"
 	"layby/internal/auth"
 	"layby/internal/cardterminal"
+	"layby/internal/collection"
 	"layby/internal/company"
 	"layby/internal/config"
 	"layby/internal/document"
@@ -88,6 +89,7 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 	presence := realtime.NewPresence(pool, logger, now)
 	hub := realtime.NewHub(realtime.Options{Redis: redisClient, Logger: logger, OnActivity: presence.Record})
 	missions.AddObserver(hub.ObserveMission)
+	missions.AddObserver(collection.ObserveMission)
 	missions.AddObserver(webhook.NewObserver(jobs))
 	jobs.Handle(webhook.JobKind, webhook.NewSender(pool).Deliver)
 	transfers := transfer.NewService(missions, companies)
@@ -107,6 +109,7 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 		Media:         media.NewUploader(missions, files, mailer),
 		Documents:     document.NewSender(pool, missions, files, mailer, now),
 		Cards:         payment.NewCards(pool, missions, jobs, terminal, logger, now),
+		Collections:   collection.NewStore(pool),
 		Transfers:     transfers,
 		Hub:           hub,
 		Presence:      presence,

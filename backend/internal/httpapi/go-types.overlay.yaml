@@ -101,3 +101,11 @@ actions:
     update:
       x-go-type: payment.UnknownAttempt
       x-go-type-import: { path: layby/internal/payment }
+  - target: $.components.schemas.CollectionTotal
+    update:
+      x-go-type: collection.Total
+      x-go-type-import: { path: layby/internal/collection }
+  - target: $.components.schemas.OwnPayment
+    update:
+      x-go-type: collection.Payment
+      x-go-type-import: { path: layby/internal/collection }

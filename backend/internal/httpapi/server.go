@@ -12,6 +12,7 @@ import (
 
 	"layby/internal/account"
 	"layby/internal/auth"
+	"layby/internal/collection"
 	"layby/internal/company"
 	"layby/internal/document"
 	"layby/internal/geo"
@@ -39,6 +40,7 @@ type Server struct {
 	Media         *media.Uploader
 	Documents     *document.Sender
 	Cards         *payment.Cards
+	Collections   *collection.Store
 	Transfers     *transfer.Service
 	Hub           *realtime.Hub
 	Presence      *realtime.Presence

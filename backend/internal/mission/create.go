@@ -22,6 +22,8 @@ type Input struct {
 	Notes       string                       `json:"notes"`
 	CreatedAt   *time.Time                   `json:"createdAt"`
 	AssigneeID  nullable.Nullable[uuid.UUID] `json:"assigneeId"`
+	// RepairMissionID is checked by Store.CheckRepairLink.
+	RepairMissionID *uuid.UUID `json:"repairMissionId"`
 }
 
 // Origin says who creates a mission, and for whom.
@@ -39,26 +41,27 @@ type Origin struct {
 // Create validates and normalises input, and sets c.Mission with its `created` event.
 func (c *Change) Create(input Input, origin Origin) error {
 	m := &Mission{
-		ID:            c.missionID,
-		CompanyID:     c.companyID,
-		Reference:     text.NormalizeLine(input.Reference),
-		Source:        origin.Source,
-		Type:          input.Type,
-		Status:        origin.Status,
-		Member:        input.Member,
-		Vehicle:       input.Vehicle,
-		Pickup:        input.Pickup,
-		Destination:   input.Destination,
-		Notes:         input.Notes,
-		TypeData:      map[string]any{},
-		CreatedAt:     c.Now,
-		Version:       initialVersion,
-		Media:         []Media{},
-		Documents:     []Document{},
-		Payments:      []Payment{},
-		Transfers:     []Transfer{},
-		holderIDs:     []uuid.UUID{},
-		fieldVersions: map[string]int{},
+		ID:              c.missionID,
+		CompanyID:       c.companyID,
+		Reference:       text.NormalizeLine(input.Reference),
+		Source:          origin.Source,
+		Type:            input.Type,
+		Status:          origin.Status,
+		RepairMissionID: input.RepairMissionID,
+		Member:          input.Member,
+		Vehicle:         input.Vehicle,
+		Pickup:          input.Pickup,
+		Destination:     input.Destination,
+		Notes:           input.Notes,
+		TypeData:        map[string]any{},
+		CreatedAt:       c.Now,
+		Version:         initialVersion,
+		Media:           []Media{},
+		Documents:       []Document{},
+		Payments:        []Payment{},
+		Transfers:       []Transfer{},
+		holderIDs:       []uuid.UUID{},
+		fieldVersions:   map[string]int{},
 	}
 	if err := m.normalizeDetails(); err != nil {
 		return err

@@ -22,6 +22,9 @@ func (s *Store) FindOrCreatePlatformMission(
 		return m, false, err
 	}
 
+	if err := s.CheckRepairLink(ctx, companyID, nil, input); err != nil {
+		return nil, false, err
+	}
 	origin := Origin{Source: SourcePlatform, Status: StatusAssigned, EventID: uuid.New()}
 	if input.AssigneeID.IsSpecified() && !input.AssigneeID.IsNull() {
 		assignee, err := getAssignee(input.AssigneeID.MustGet())

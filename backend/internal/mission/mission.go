@@ -75,6 +75,7 @@ type Mission struct {
 	AssigneeName      *string        `json:"assigneeName"`
 	AssignmentVersion int            `json:"assignmentVersion"`
 	CreatedBy         *uuid.UUID     `json:"createdBy"`
+	RepairMissionID   *uuid.UUID     `json:"repairMissionId"`
 	Member            Member         `json:"member"`
 	Vehicle           Vehicle        `json:"vehicle"`
 	Pickup            Pickup         `json:"pickup"`

@@ -10,6 +10,8 @@ import (
 	"layby/internal/problem"
 )
 
+const collectionPeriod = "?from=2027-01-04T00:00:00Z&to=2027-01-11T00:00:00Z"
+
 var (
 	// strangers are the active users who do not see the mission and have never held it.
 	strangers = []actor{otherTechnician, dispatcherWithoutModule, foreignAdmin}
@@ -181,6 +183,8 @@ var routeRules = map[string]rule{
 		send:     newFixedSender(http.MethodGet, "/card-attempts/unknown", nil),
 		expected: anyAdmin,
 	},
+	"listCollectionTotals": {send: newFixedSender(http.MethodGet, "/collections"+collectionPeriod, nil), expected: anyAdmin},
+	"listOwnPayments":      {send: newFixedSender(http.MethodGet, "/collections/own"+collectionPeriod, nil), expected: anyUser},
 
 	"updateCompany": {send: newFixedSender(http.MethodPatch, "/company", apitest.Object{"name": "Renamed"}), expected: anyAdmin},
 	"listUsers":     {send: newFixedSender(http.MethodGet, "/users", nil), expected: anyAdmin},

@@ -23,6 +23,9 @@ func (p *Processor) createMission(ctx context.Context, change *mission.Change, r
 	if err != nil || source == mission.SourcePlatform {
 		return problem.NewInvalidField("source", "must be phone or road")
 	}
+	if err := p.missions.CheckRepairLink(ctx, user.CompanyID, request.account, input); err != nil {
+		return err
+	}
 
 	origin := mission.Origin{Source: source, Status: mission.StatusAccepted, Creator: user, Assignee: user, EventID: request.ID}
 	if input.AssigneeID.IsSpecified() {

@@ -1,0 +1,3 @@
+DROP TABLE payments;
+
+UPDATE missions SET record = regexp_replace(record, ',"repairMissionId":(null|"[0-9a-f-]+")', '');
