@@ -30,8 +30,7 @@ func readUpload(body *multipart.Reader) (*upload, error) {
 	values := url.Values{}
 	for range maxTextPartCount + 1 {
 		part, err := body.NextPart()
-		// A bare io.EOF is the closing boundary; a wrapped one is a truncated body.
-		if err == io.EOF {
+		if err == io.EOF { //nolint:errorlint // A bare io.EOF is the closing boundary; a wrapped one is a truncated body.
 			return nil, problem.NewInvalidField("file", "is required")
 		}
 		if err != nil {
