@@ -15,6 +15,8 @@ function startApp() {
 	});
 	const services = createServices(adapters);
 
+	// The benchmark fills the phone with queued work through the services.
+	window.laybyServices = services;
 	window.laybyDevice = device;
 	window.parent.laybyDevice = device;
 	window.parent.dispatchEvent(new Event("laybydevice"));

@@ -49,6 +49,7 @@ export function createBrowserAdapters({ apiUrl, initialUrl }) {
 	const { adapters: shared, fileSystem } = runtime;
 	const { resize, capturePng } = createBrowserImages(fileSystem);
 	const camera = createCamera(fileSystem);
+	const { saveDatabases, ...sqlite } = createBrowserSqlite(hardware);
 
 	// Printing is local on a phone, so this request ignores the network switch.
 	async function createPdf(html) {
@@ -71,7 +72,7 @@ export function createBrowserAdapters({ apiUrl, initialUrl }) {
 			...shared,
 			apiUrl,
 			appVersion: frontendManifest.version,
-			sqlite: createBrowserSqlite(hardware),
+			sqlite,
 			images: { resize },
 			viewCapture: { capturePng },
 			printing: { createPdf, viewPdf },
@@ -80,6 +81,7 @@ export function createBrowserAdapters({ apiUrl, initialUrl }) {
 		},
 		device: {
 			...createDevice(hardware, () => runtime),
+			saveDatabases,
 			setCameraFile: camera.setFile,
 			subscribeToSwitches: switchChanges.subscribe,
 			subscribeToNotifications: runtime.events.notification.subscribe,

@@ -4,14 +4,27 @@ import { createSqliteConnection } from "../shared/sqliteConnection.js";
 
 const KEY_PREFIX = "sqlite:";
 
+/**
+ * sql.js loads and saves a database whole, where a phone reads and writes single pages. To keep
+ * that cost out of a timing, switch `isDatabaseAutosaved` off, call `saveDatabases` before a
+ * reload, and start from the performance mark "sqlite-loaded".
+ */
 export function createBrowserSqlite({ storage, switches }) {
+	const saveFunctionsByName = new Map();
 	return {
 		async open(name) {
 			const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
 			const database = new Database(await storage.get(KEY_PREFIX + name));
-			const persist = () => storage.set(KEY_PREFIX + name, database.export());
+			performance.mark("sqlite-loaded", { detail: name });
+			const save = () => storage.set(KEY_PREFIX + name, database.export());
+			saveFunctionsByName.set(name, save);
+			const persist = switches.isDatabaseAutosaved ? save : undefined;
 			return createSqliteConnection({ database, switches, persist });
 		},
-		remove: (name) => storage.del(KEY_PREFIX + name),
+		remove(name) {
+			saveFunctionsByName.delete(name);
+			return storage.del(KEY_PREFIX + name);
+		},
+		saveDatabases: () => Promise.all([...saveFunctionsByName.values()].map((save) => save())),
 	};
 }

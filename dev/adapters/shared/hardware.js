@@ -4,6 +4,7 @@ const DEFAULT_SWITCHES = {
 	isActive: true,
 	isGpsSilent: false,
 	isDiskFull: false,
+	isDatabaseAutosaved: true,
 	isMapAvailable: true,
 	clockOffsetMs: 0,
 	position: { lat: 53.8321, lng: -1.5334 },
