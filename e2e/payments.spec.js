@@ -88,7 +88,7 @@ test("a draft payment survives a restart", async ({ company, seedMission, openAp
 	await getButton(page, "Continue the draft").click();
 	await getButton(page, "Review with the member").click();
 
-	await expect(page.getByText("£19.99")).toBeVisible();
+	await expect(page.getByText("£19.99").filter({ visible: true })).toBeVisible();
 	await expect(page.getByText("Cheque · Fuel")).toBeVisible();
 });
 
@@ -109,7 +109,7 @@ test("changing the amount clears the member's signature", async ({
 	await getButton(page, "Review with the member").click();
 	await getButton(page, "Validate payment").click();
 
-	await expect(page.getByText("£450.00")).toBeVisible();
+	await expect(page.getByText("£450.00").filter({ visible: true })).toBeVisible();
 	await expect(page.getByText("Sign in the box first.")).toBeVisible();
 });
 
