@@ -1,31 +1,19 @@
-import { cp, mkdir, mkdtemp, readdir, readFile, rm, stat, symlink } from "node:fs/promises";
+import { cp, mkdtemp, rm, symlink } from "node:fs/promises";
 import path from "node:path";
 import { runExpo } from "../stack/expo.js";
+import { buildNativeBundles, PLATFORMS, RELEASE_ENVIRONMENT } from "../stack/nativeBundles.js";
 import { FRONTEND_DIRECTORY, LOCAL_DIRECTORY } from "../stack/paths.js";
 
-const PLATFORMS = ["ios", "android"];
-// Metro caches in TMPDIR with the address inlined, so a real release build must not share it.
-const CACHE_DIRECTORY = path.join(LOCAL_DIRECTORY, "native-cache");
-const RELEASE_ENVIRONMENT = {
-	EXPO_PUBLIC_API_URL: "https://api.layby.example",
-	TMPDIR: CACHE_DIRECTORY,
-};
 const FORBIDDEN_SOURCE =
 	/^\/(dev|e2e)\/|node_modules\/(@layby\/dev|react-native-web|react-dom|sql\.js)\//;
 
-async function checkBundle(exportDirectory, platform) {
-	const bundleDirectory = path.join(exportDirectory, "_expo/static/js", platform);
-	const bundleName = (await readdir(bundleDirectory)).find((name) => name.endsWith(".hbc"));
-	const bundlePath = path.join(bundleDirectory, bundleName);
-
-	const { sources } = JSON.parse(await readFile(`${bundlePath}.map`, "utf8"));
+function checkBundle({ platform, sources, byteCount }) {
 	const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
 	if (forbiddenSources.length > 0) {
 		throw new Error(`${platform} bundle has dev or web modules:\n${forbiddenSources.join("\n")}`);
 	}
-	const { size } = await stat(bundlePath);
 	console.log(
-		`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode, ${sources.length} modules`,
+		`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode, ${sources.length} modules`,
 	);
 }
 
@@ -47,19 +35,11 @@ async function checkPrebuild(projectDirectory) {
 	});
 }
 
+(await buildNativeBundles()).forEach(checkBundle);
+
 // The directory is inside the repository, so that the copy resolves the hoisted packages.
-await mkdir(CACHE_DIRECTORY, { recursive: true });
 const temporaryDirectory = await mkdtemp(path.join(LOCAL_DIRECTORY, "native-"));
 try {
-	const exportDirectory = path.join(temporaryDirectory, "export");
-	const platformArguments = PLATFORMS.flatMap((platform) => ["--platform", platform]);
-	await runExpo(
-		["export", ...platformArguments, "--source-maps", "--output-dir", exportDirectory],
-		{ cwd: FRONTEND_DIRECTORY, env: RELEASE_ENVIRONMENT, stderr: "inherit" },
-	);
-	for (const platform of PLATFORMS) {
-		await checkBundle(exportDirectory, platform);
-	}
 	await checkPrebuild(path.join(temporaryDirectory, "project"));
 } finally {
 	await rm(temporaryDirectory, { recursive: true, force: true });
