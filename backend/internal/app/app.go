@@ -20,8 +20,10 @@ import (
 	"layby/internal/company"
 	"layby/internal/config"
 	"layby/internal/document"
+	"layby/internal/dropoff"
 	"layby/internal/geo"
 	"layby/internal/httpapi"
+	"layby/internal/link"
 	"layby/internal/mail"
 	"layby/internal/media"
 	"layby/internal/mission"
@@ -84,7 +86,9 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 
 	files := missionfile.NewCatalog(pool, bucket, now)
 	jobs.HandlePeriodic("cleanup.files", time.Hour, files.DeleteOrphans)
-	mailer := missionmail.NewMailer(companies, missions, files, mailSender, jobs)
+	links := link.NewStore(pool, companies, missions, limiter, settings.PublicURL, now)
+	jobs.HandlePeriodic("cleanup.links", time.Hour, links.DeleteExpired)
+	mailer := missionmail.NewMailer(companies, missions, files, links, mailSender, jobs)
 
 	presence := realtime.NewPresence(pool, logger, now)
 	hub := realtime.NewHub(realtime.Options{Redis: redisClient, Logger: logger, OnActivity: presence.Record})
@@ -115,6 +119,8 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 		Presence:      presence,
 		Geocoder:      geo.NewGeocoder(settings.NominatimURL),
 		RoadRouter:    geo.NewRouter(settings.OSRMURL),
+		Links:         links,
+		DropOffSigner: dropoff.NewSigner(missions, files),
 	}
 	router, err := httpapi.NewRouter(api, settings.TrustedProxies)
 	if err != nil {

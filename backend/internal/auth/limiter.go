@@ -51,22 +51,15 @@ func NewAttemptLimiter(pool *pgxpool.Pool, now func() time.Time) *AttemptLimiter
 // result counts against it. The attempt is counted first and refunded afterwards, so that parallel
 // guesses cannot exceed the limit.
 func (l *AttemptLimiter) Guard(ctx context.Context, attempt Attempt, check func() error) error {
-	keyHash, now := attempt.hashKey(), l.now()
-	var attemptCount int
-	var expiresAt time.Time
-	err := l.pool.QueryRow(ctx, `
-		INSERT INTO failed_attempts AS previous (key_hash, attempt_count, expires_at) VALUES ($1, 1, $3)
-		ON CONFLICT (key_hash) DO UPDATE SET
-			attempt_count = CASE WHEN previous.expires_at > $2 THEN previous.attempt_count + 1 ELSE 1 END,
-			expires_at = CASE WHEN previous.expires_at > $2 AND previous.attempt_count > 0 THEN previous.expires_at ELSE $3 END
-		RETURNING attempt_count, expires_at`, keyHash, now, now.Add(attemptWindow)).Scan(&attemptCount, &expiresAt)
+	keyHash := attempt.hashKey()
+	attemptCount, remainingTime, err := l.countAttempt(ctx, keyHash)
 	if err != nil {
-		return fmt.Errorf("count attempt: %w", err)
+		return err
 	}
 
 	var outcome error
 	if attemptCount > maxFailedAttempts {
-		outcome = problem.NewRateLimited(expiresAt.Sub(now),
+		outcome = problem.NewRateLimited(remainingTime,
 			"the limit is %d failed attempts in %.0f minutes", maxFailedAttempts, attemptWindow.Minutes())
 	} else {
 		outcome = check()
@@ -80,6 +73,32 @@ func (l *AttemptLimiter) Guard(ctx context.Context, attempt Attempt, check func(
 		return fmt.Errorf("refund attempt: %w", err)
 	}
 	return outcome
+}
+
+// Consume counts a request whatever its outcome, and refuses it past maxCount in a window.
+func (l *AttemptLimiter) Consume(ctx context.Context, attempt Attempt, maxCount int) error {
+	attemptCount, remainingTime, err := l.countAttempt(ctx, attempt.hashKey())
+	if err == nil && attemptCount > maxCount {
+		return problem.NewRateLimited(remainingTime, "the limit is %d requests in %.0f minutes", maxCount, attemptWindow.Minutes())
+	}
+	return err
+}
+
+// countAttempt returns the window's count, this attempt included, and the time until the window ends.
+func (l *AttemptLimiter) countAttempt(ctx context.Context, keyHash []byte) (int, time.Duration, error) {
+	now := l.now()
+	var attemptCount int
+	var expiresAt time.Time
+	err := l.pool.QueryRow(ctx, `
+		INSERT INTO failed_attempts AS previous (key_hash, attempt_count, expires_at) VALUES ($1, 1, $3)
+		ON CONFLICT (key_hash) DO UPDATE SET
+			attempt_count = CASE WHEN previous.expires_at > $2 THEN previous.attempt_count + 1 ELSE 1 END,
+			expires_at = CASE WHEN previous.expires_at > $2 AND previous.attempt_count > 0 THEN previous.expires_at ELSE $3 END
+		RETURNING attempt_count, expires_at`, keyHash, now, now.Add(attemptWindow)).Scan(&attemptCount, &expiresAt)
+	if err != nil {
+		return 0, 0, fmt.Errorf("count attempt: %w", err)
+	}
+	return attemptCount, expiresAt.Sub(now), nil
 }
 
 // DeleteExpired removes the counters whose window has ended.

@@ -54,6 +54,9 @@ func writeProblem(c *gin.Context, err error) {
 	if status == http.StatusUnauthorized {
 		c.Header("WWW-Authenticate", "Bearer")
 	}
+	if writeFailurePage(c, status) {
+		return
+	}
 	document := Problem{Title: http.StatusText(status), Status: status, Code: refusal.Code, Detail: refusal.Detail}
 	if len(refusal.Fields) > 0 {
 		document.Errors = &refusal.Fields

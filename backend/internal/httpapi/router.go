@@ -92,6 +92,7 @@ func isCompressible(c *gin.Context) bool {
 func setResponseHeaders(c *gin.Context) {
 	c.Header("Cache-Control", "no-store")
 	c.Header("X-Content-Type-Options", "nosniff")
+	c.Header("Referrer-Policy", "no-referrer")
 }
 
 func recoverPanic(c *gin.Context, recovered any) {

@@ -15,7 +15,9 @@ import (
 	"layby/internal/collection"
 	"layby/internal/company"
 	"layby/internal/document"
+	"layby/internal/dropoff"
 	"layby/internal/geo"
+	"layby/internal/link"
 	"layby/internal/media"
 	"layby/internal/mission"
 	"layby/internal/missionfile"
@@ -46,4 +48,6 @@ type Server struct {
 	Presence      *realtime.Presence
 	Geocoder      *geo.Geocoder
 	RoadRouter    *geo.Router
+	Links         *link.Store
+	DropOffSigner *dropoff.Signer
 }

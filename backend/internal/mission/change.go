@@ -16,6 +16,8 @@ type Summary struct {
 	Status      Status
 	AssigneeID  uuid.UUID
 	OfferedToID uuid.UUID
+	// DropOffSendID identifies the latest e-mail of the drop-off, or is uuid.Nil.
+	DropOffSendID uuid.UUID
 
 	busyUserID uuid.UUID
 	eventCount int
@@ -29,6 +31,9 @@ func (m *Mission) Summarize() Summary {
 	}
 	if transfer := m.FindPendingTransfer(); transfer != nil {
 		summary.OfferedToID = transfer.ToUserID
+	}
+	if m.DropOff != nil {
+		summary.DropOffSendID = m.DropOff.SendID
 	}
 	return summary
 }

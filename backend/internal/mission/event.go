@@ -18,6 +18,8 @@ const (
 	EventProblemReported    EventType = "problemReported"
 	EventRejectedTransition EventType = "rejectedTransition"
 	EventRejectedUpdate     EventType = "rejectedUpdate"
+	EventDropOffRecorded    EventType = "dropOffRecorded"
+	EventDropOffSigned      EventType = "dropOffSigned"
 )
 
 // ProblemKind is the cause of a cancellation request.
@@ -33,23 +35,26 @@ const (
 
 // Event is a timeline entry. At is the phone's clock and ReceivedAt the server's.
 type Event struct {
-	ID            uuid.UUID     `json:"id"`
-	MissionID     uuid.UUID     `json:"missionId"`
-	Type          EventType     `json:"type"`
-	FromStatus    *Status       `json:"fromStatus"`
-	ToStatus      *Status       `json:"toStatus"`
-	At            time.Time     `json:"at"`
-	ReceivedAt    time.Time     `json:"receivedAt"`
-	Lat           *float64      `json:"lat"`
-	Lng           *float64      `json:"lng"`
-	UserID        *uuid.UUID    `json:"userId"`
-	UserName      *string       `json:"userName"`
-	IsLate        bool          `json:"isLate"`
-	Reason        string        `json:"reason,omitempty"`
-	Problem       ProblemKind   `json:"problem,omitempty"`
-	TargetName    string        `json:"targetName,omitempty"`
-	TransferState TransferState `json:"transferState,omitempty"`
-	Changes       *Patch        `json:"changes,omitempty"`
+	ID              uuid.UUID     `json:"id"`
+	MissionID       uuid.UUID     `json:"missionId"`
+	Type            EventType     `json:"type"`
+	FromStatus      *Status       `json:"fromStatus"`
+	ToStatus        *Status       `json:"toStatus"`
+	At              time.Time     `json:"at"`
+	ReceivedAt      time.Time     `json:"receivedAt"`
+	Lat             *float64      `json:"lat"`
+	Lng             *float64      `json:"lng"`
+	UserID          *uuid.UUID    `json:"userId"`
+	UserName        *string       `json:"userName"`
+	IsLate          bool          `json:"isLate"`
+	Reason          string        `json:"reason,omitempty"`
+	Problem         ProblemKind   `json:"problem,omitempty"`
+	TargetName      string        `json:"targetName,omitempty"`
+	TransferState   TransferState `json:"transferState,omitempty"`
+	Changes         *Patch        `json:"changes,omitempty"`
+	VehicleLocation string        `json:"vehicleLocation,omitempty"`
+	KeyLocation     string        `json:"keyLocation,omitempty"`
+	SignerName      string        `json:"signerName,omitempty"`
 }
 
 // NewEvent returns an event with a new ID at the server's time. A nil actor is the platform or the server.

@@ -92,6 +92,8 @@ type Mission struct {
 	Documents         []Document     `json:"documents"`
 	Payments          []Payment      `json:"payments"`
 	Transfers         []Transfer     `json:"transfers"`
+	// DropOff is absent from the JSON unless recorded, so every stored record stays valid.
+	DropOff *DropOff `json:"dropOff,omitempty"`
 
 	holderIDs     []uuid.UUID
 	fieldVersions map[string]int
@@ -168,7 +170,7 @@ func (m *Mission) FindPaymentBySignature(mediaID uuid.UUID) *Payment {
 
 // getBusyUserID returns the assignee while the mission keeps them busy, or else uuid.Nil.
 func (m *Mission) getBusyUserID() uuid.UUID {
-	if m.AssigneeID == nil || m.ProblemReportedAt != nil || m.IsLateFor(*m.AssigneeID) {
+	if m.AssigneeID == nil || m.ProblemReportedAt != nil || m.IsLateFor(*m.AssigneeID) || m.isDroppedOffBy(*m.AssigneeID) {
 		return uuid.Nil
 	}
 	return *m.AssigneeID

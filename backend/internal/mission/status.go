@@ -34,15 +34,20 @@ var (
 	}
 )
 
+// ListSteps returns the statuses that a mission of this type goes through, in order.
+func (t Type) ListSteps() []Status {
+	if t == TypeRepair {
+		return slices.Clone(repairSteps)
+	}
+	return slices.Clone(transportSteps)
+}
+
 // CanAssigneeMove reports whether the assignee of a mission of this type may make the move.
 func (t Type) CanAssigneeMove(fromStatus, toStatus Status) bool {
 	if fromStatus == StatusAssigned && toStatus == StatusRefused {
 		return true
 	}
-	steps := transportSteps
-	if t == TypeRepair {
-		steps = repairSteps
-	}
+	steps := t.ListSteps()
 	index := slices.Index(steps, fromStatus)
 	return index >= 0 && slices.Index(steps, toStatus) == index+1
 }

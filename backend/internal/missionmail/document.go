@@ -70,17 +70,26 @@ func (m *Mailer) sendDocument(ctx context.Context, attempt worker.Attempt) error
 	message.Content.Paragraphs = []string{texts.summary}
 	if payload.Recipient != about.company.PlatformEmail {
 		message.Content.Note = "Please keep this document, and quote the reference if you contact " + about.company.Name + "."
+		if document.Kind == mission.DocumentPickup && !document.IsLate {
+			if err := m.addTrackingLink(ctx, about, &message); err != nil {
+				return err
+			}
+		}
 	}
 	if document.IsLate {
 		markLate(&message)
 	}
 	sendErr := m.sendWithFile(ctx, about, message, payload.RemoteKey, texts.fileNamePrefix)
+	return m.storeOutcome(ctx, about, sendErr, func(change *mission.Change) { payload.recordOutcome(change, sendErr) })
+}
 
-	// An accepted message is recorded during shutdown too, or the retry would send it again.
+// storeOutcome lets record edit the mission, then returns sendErr. It also runs during shutdown, or
+// the retry would send an accepted message again.
+func (m *Mailer) storeOutcome(ctx context.Context, about subject, sendErr error, record func(*mission.Change)) error {
 	outcomeCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), outcomeTimeout)
 	defer cancel()
-	_, err = m.missions.Update(outcomeCtx, payload.CompanyID, payload.MissionID, func(change *mission.Change) error {
-		payload.recordOutcome(change, sendErr)
+	_, err := m.missions.Update(outcomeCtx, about.CompanyID, about.MissionID, func(change *mission.Change) error {
+		record(change)
 		return nil
 	})
 	if err != nil {
@@ -104,11 +113,7 @@ func (p deliveryPayload) recordOutcome(change *mission.Change, sendErr error) {
 	if delivery == nil || delivery.State == mission.SendSent {
 		return
 	}
-	if sendErr == nil {
-		delivery.State, delivery.SentAt = mission.SendSent, new(change.Now)
-	} else {
-		delivery.State, delivery.IsRefused = mission.SendFailed, errors.Is(sendErr, mail.ErrRefused)
-	}
+	updateDelivery(delivery, sendErr, change.Now)
 
 	hasState := func(state mission.SendState) bool {
 		return slices.ContainsFunc(document.Deliveries, func(other mission.Delivery) bool { return other.State == state })
@@ -120,6 +125,14 @@ func (p deliveryPayload) recordOutcome(change *mission.Change, sendErr error) {
 		document.SendState = mission.SendQueued
 	default:
 		document.SendState, document.SentAt = mission.SendSent, new(change.Now)
+	}
+}
+
+func updateDelivery(delivery *mission.Delivery, sendErr error, now time.Time) {
+	if sendErr == nil {
+		delivery.State, delivery.SentAt = mission.SendSent, &now
+	} else {
+		delivery.State, delivery.IsRefused = mission.SendFailed, errors.Is(sendErr, mail.ErrRefused)
 	}
 }
 

@@ -1,5 +1,5 @@
-// Package missionmail writes and sends the e-mails about a mission: its documents, paper forms and
-// problem reports.
+// Package missionmail writes and sends the e-mails about a mission: its documents, paper forms,
+// problem reports and signing links.
 package missionmail
 
 import (
@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"layby/internal/company"
+	"layby/internal/link"
 	"layby/internal/mail"
 	"layby/internal/mission"
 	"layby/internal/missionfile"
@@ -32,24 +33,27 @@ type Mailer struct {
 	companies       *company.Store
 	missions        *mission.Store
 	files           *missionfile.Catalog
+	links           *link.Store
 	sender          *mail.Sender
 	attachmentSlots chan struct{}
 }
 
-// NewMailer returns a mailer, having registered its job handlers and its mission observer.
-func NewMailer(companies *company.Store, missions *mission.Store, files *missionfile.Catalog, sender *mail.Sender, jobs *worker.Worker) *Mailer {
+// NewMailer returns a mailer, having registered its job handlers and its mission observers.
+func NewMailer(companies *company.Store, missions *mission.Store, files *missionfile.Catalog, links *link.Store, sender *mail.Sender, jobs *worker.Worker) *Mailer {
 	mailer := &Mailer{
-		companies: companies, missions: missions, files: files, sender: sender,
+		companies: companies, missions: missions, files: files, links: links, sender: sender,
 		attachmentSlots: make(chan struct{}, maxAttachmentsInMemory),
 	}
 	mail.HandleJobs(jobs, documentJobKind, mailer.sendDocument)
 	mail.HandleJobs(jobs, paperFormJobKind, mailer.sendPaperForm)
 	mail.HandleJobs(jobs, problemJobKind, mailer.sendProblemReport)
+	mail.HandleJobs(jobs, signingJobKind, mailer.sendSigningLink)
 	missions.AddObserver(mailer.queueProblemReports)
+	missions.AddObserver(mailer.queueSigningLink)
 	return mailer
 }
 
-// subjectIDs names what a job is about. RecordID is a document, media record or event.
+// subjectIDs names what a job is about. RecordID is a document, media record, event or send.
 type subjectIDs struct {
 	CompanyID uuid.UUID `json:"companyId"`
 	MissionID uuid.UUID `json:"missionId"`

@@ -29,6 +29,7 @@ const (
 	MissionClosed             Code = "mission_closed"
 	FinishRequirementsMissing Code = "finish_requirements_missing"
 	MediaLimitReached         Code = "media_limit_reached"
+	SendLimitReached          Code = "send_limit_reached"
 	UnsupportedFileType       Code = "unsupported_file_type"
 	TargetUnavailable         Code = "target_unavailable"
 	TransferPending           Code = "transfer_pending"

@@ -56,6 +56,7 @@ type fixture struct {
 	photoID      uuid.UUID
 	invitationID uuid.UUID
 	payment      apitest.Object
+	token        string
 }
 
 // newServer returns a server with a card terminal endpoint and no map service.

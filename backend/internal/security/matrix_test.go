@@ -60,6 +60,8 @@ func getOutcome(response *apitest.Response) problem.Code {
 	}
 	_ = json.Unmarshal(response.Body, &body) // A file or an empty body has no code.
 	switch {
+	case response.Status == http.StatusNotFound && body.Code == "": // The page of a link that does not work.
+		return problem.NotFound
 	case response.Status >= http.StatusBadRequest:
 		return body.Code
 	case len(body.Results) > 0 && body.Results[0].Code != "":

@@ -77,6 +77,8 @@ var syncRules = map[string]rule{
 	"media delete": newSyncRule(workingAssigneeOnly, func(f *fixture) syncop.Operation {
 		return apitest.NewOperation("media", "delete", f.photoID, apitest.Object{"missionId": f.mission.ID})
 	}),
+	"dropOff create": dropOffCreationRule,
+	"dropOff resend": dropOffResendRule,
 	"user update": newSyncRule(outcomes{
 		allowed:           {assignee},
 		problem.Forbidden: excludeActors(activeUsers, assignee),

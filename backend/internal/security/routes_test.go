@@ -116,6 +116,13 @@ var routeRules = map[string]rule{
 	},
 	"downloadFile": fileRules["photo"],
 
+	"createTrackingLink":       linkRules["share"],
+	"getTrackingPage":          linkRules["tracking page"],
+	"downloadTrackingDocument": linkRules["tracking document"],
+	"getSigningPage":           linkRules["signing page"],
+	"downloadSigningPhoto":     linkRules["signing photo"],
+	"signDropOff":              linkRules["signature with a tracking token"],
+
 	"reverseGeocode": {send: newFixedSender(http.MethodGet, "/geo/reverse?lat=53.8&lng=-1.55", nil), expected: mapServiceUsers},
 	"forwardGeocode": {send: newFixedSender(http.MethodGet, "/geo/search?address=Kirkstall+Lane", nil), expected: mapServiceUsers},
 	"getEta":         {send: newFixedSender(http.MethodGet, "/geo/eta?fromLat=53&fromLng=-1&toLat=54&toLng=-2", nil), expected: mapServiceUsers},

@@ -15,7 +15,7 @@ import (
 )
 
 var categoriesByKind = map[mission.MediaKind][]string{
-	mission.MediaPhoto:     slices.Concat(mission.VehicleCategories, []string{"other"}),
+	mission.MediaPhoto:     slices.Concat(mission.VehicleCategories, []string{"other", mission.CategoryDropOff}),
 	mission.MediaPaperForm: {"paperForm"},
 	mission.MediaSketch:    {"blank", "vehicleOutline"},
 	mission.MediaSignature: {mission.CategoryMission, mission.CategoryPayment},

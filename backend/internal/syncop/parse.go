@@ -31,6 +31,8 @@ var appliersByKind = map[[2]string]applyFunc{
 	{"media", "create"}:        createMedia,
 	{"media", "update"}:        updateMedia,
 	{"media", "delete"}:        deleteMedia,
+	{"dropOff", "create"}:      recordDropOff,
+	{"dropOff", "resend"}:      resendSigningLink,
 }
 
 // parseOperation never fails: a malformed operation becomes a command that is rejected.
