@@ -1,3 +1,5 @@
+import { addSearchAndCollections } from "./addSearchAndCollections.js";
+
 // A released migration never changes: SQLite's user_version counts the ones that have run.
 
 const CREATE_ENTRIES = "CREATE TABLE entries (key TEXT PRIMARY KEY, value TEXT NOT NULL);";
@@ -74,4 +76,5 @@ export const USER_MIGRATIONS = [
 			CREATE INDEX uploads_by_mission ON uploads (mission_id);
 			CREATE INDEX uploads_by_state ON uploads (state);
 		`),
+	addSearchAndCollections,
 ];

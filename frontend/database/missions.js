@@ -1,3 +1,4 @@
+import { getSearchColumns } from "../domain/search.js";
 import { deleteMissionEntries } from "./entries.js";
 import { parseNullableJson } from "./json.js";
 
@@ -7,7 +8,7 @@ export async function getMission(connection, id) {
 	return row ? { ...JSON.parse(row.record), isRemoved: row.is_removed === 1 } : null;
 }
 
-function buildListFilter({ closedAfterMs, assigneeId }) {
+export function buildListFilter({ closedAfterMs, assigneeId }) {
 	return {
 		clause: `is_removed = 0 AND (closed_at IS NULL OR closed_at >= ?)
 			${assigneeId ? "AND assignee_id = ?" : ""}`,
@@ -15,7 +16,7 @@ function buildListFilter({ closedAfterMs, assigneeId }) {
 	};
 }
 
-async function selectSummaries(connection, clause, parameters) {
+export async function selectSummaries(connection, clause, parameters) {
 	const rows = await connection.all(`SELECT summary FROM missions ${clause}`, parameters);
 	return rows.map((row) => JSON.parse(row.summary));
 }
@@ -79,16 +80,20 @@ export async function getStoredMissions(connection, ids) {
 
 export function upsertMission(connection, row) {
 	const { mission, summary, position, serverRecord, changeSequence, isRemoved } = row;
+	const { searchText, plateKey, garageKey } = getSearchColumns(mission);
 	return connection.run(
 		`INSERT INTO missions (id, change_sequence, status, assignee_id, tab, sort_rank, sort_time,
-			closed_at, is_removed, has_unseen_cancellation, summary, record, server_record)
-		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+			closed_at, is_removed, has_unseen_cancellation, summary, record, server_record,
+			created_at, search_text, plate_key, garage_key, repair_mission_id)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
 		ON CONFLICT (id) DO UPDATE SET change_sequence = excluded.change_sequence,
 			status = excluded.status, assignee_id = excluded.assignee_id, tab = excluded.tab,
 			sort_rank = excluded.sort_rank, sort_time = excluded.sort_time,
 			closed_at = excluded.closed_at, is_removed = excluded.is_removed,
 			has_unseen_cancellation = max(has_unseen_cancellation, excluded.has_unseen_cancellation),
-			summary = excluded.summary, record = excluded.record, server_record = excluded.server_record`,
+			summary = excluded.summary, record = excluded.record, server_record = excluded.server_record,
+			search_text = excluded.search_text, plate_key = excluded.plate_key,
+			garage_key = excluded.garage_key, repair_mission_id = excluded.repair_mission_id`,
 		[
 			mission.id,
 			changeSequence,
@@ -103,6 +108,11 @@ export function upsertMission(connection, row) {
 			JSON.stringify(summary),
 			JSON.stringify(mission),
 			serverRecord && JSON.stringify(serverRecord),
+			Date.parse(mission.createdAt),
+			searchText,
+			plateKey,
+			garageKey,
+			mission.repairMissionId ?? null,
 		],
 	);
 }
@@ -128,13 +138,19 @@ export async function listMissionIdsAbsentFromReset(connection) {
 	return rows.map((row) => row.id);
 }
 
-/** Returns the removed and old missions that have no unsent work. */
+/**
+ * Returns the removed and old missions that have no unsent work. A tow stays as long as its repair,
+ * which would otherwise offer a second one.
+ */
 export async function listExpiredMissionIds(connection, closedBeforeMs) {
 	const rows = await connection.all(
 		`SELECT id FROM missions WHERE is_removed = 1
 		UNION SELECT id FROM missions WHERE closed_at < ?
 		EXCEPT SELECT mission_id FROM sync_ops
-		EXCEPT SELECT mission_id FROM uploads WHERE state != 'uploaded'`,
+		EXCEPT SELECT mission_id FROM uploads WHERE state != 'uploaded'
+		EXCEPT SELECT tow.id FROM missions AS tow INDEXED BY missions_by_repair
+			CROSS JOIN missions AS repair ON repair.id = tow.repair_mission_id
+			WHERE tow.repair_mission_id IS NOT NULL`,
 		[closedBeforeMs],
 	);
 	return rows.map((row) => row.id);

@@ -1,6 +1,10 @@
 import { parseNullableJson, stringifyNullable } from "./json.js";
 
-const REJECTED_CREATION = "rejection IS NOT NULL AND entity = 'mission' AND op = 'create'";
+const CREATION = "entity = 'mission' AND op = 'create'";
+const REJECTED_CREATION = `rejection IS NOT NULL AND ${CREATION}`;
+// The server refuses a link to a repair that it does not hold yet.
+const CREATION_BEFORE_REPAIR = `${CREATION}
+	AND payload ->> '$.repairMissionId' IN (SELECT mission_id FROM sync_ops WHERE ${CREATION})`;
 
 async function selectOperations(connection, clause, parameters) {
 	const rows = await connection.all(`SELECT * FROM sync_ops ${clause}`, parameters);
@@ -47,12 +51,13 @@ export async function getLastAvailabilityOperation(connection) {
 	return operation ?? null;
 }
 
-/** Skips each mission that is backing off or whose creation was rejected. */
+/** Skips each mission that is backing off, or whose creation was rejected or waits for its repair. */
 export function listSendableOperations(connection, nowMs, limit) {
 	return selectOperations(
 		connection,
 		`WHERE rejection IS NULL AND coalesce(mission_id, '') NOT IN (
-			SELECT coalesce(mission_id, '') FROM sync_ops WHERE next_attempt_at > ? OR (${REJECTED_CREATION})
+			SELECT coalesce(mission_id, '') FROM sync_ops
+			WHERE next_attempt_at > ? OR (${REJECTED_CREATION}) OR (${CREATION_BEFORE_REPAIR})
 		) ORDER BY sequence LIMIT ?`,
 		[nowMs, limit],
 	);

@@ -2,6 +2,7 @@ import { buildMissionView, getListPosition, summarizeMission } from "../domain/m
 import { isClosed } from "../domain/status.js";
 import { getStoredMissions, markMissionsRemoved, upsertMission } from "./missions.js";
 import { listMissionOperations } from "./operations.js";
+import { saveOwnPayments } from "./ownPayments.js";
 import { confirmUpload, listMissionUploads } from "./uploads.js";
 
 /**
@@ -47,6 +48,7 @@ export async function refreshMissions(connection, actor, { missionIds = [], serv
 				!["cancelled", "refused"].includes(previous.status),
 		});
 		if (row.serverRecord !== stored?.serverRecord && row.serverRecord) {
+			await saveOwnPayments(connection, listPaymentsOfUser(row.serverRecord, actor.user.id));
 			changes.push({
 				mission,
 				previous: previous && { status: previous.status, assigneeId: previous.assigneeId },
@@ -54,6 +56,12 @@ export async function refreshMissions(connection, actor, { missionIds = [], serv
 		}
 	}
 	return changes;
+}
+
+function listPaymentsOfUser({ payments, reference }, userId) {
+	return payments
+		.filter(({ createdBy }) => createdBy === userId)
+		.map((payment) => ({ ...payment, reference }));
 }
 
 function mergeServerRecord(stored, received) {

@@ -73,14 +73,18 @@ export function formatPaymentAmount({ amountMinor, currency, currencyDigits }) {
 	return formatMoney(amountMinor, currency, currencyDigits);
 }
 
-/** Returns the collected total, one term per currency, or "" when nothing is collected. */
-export function formatCollectedTotal(payments) {
+/** Returns the sum of the amounts, one term per currency, or "" when there are none. */
+export function formatTotal(payments) {
 	const totals = new Map();
-	for (const payment of payments.filter(isCollected)) {
+	for (const payment of payments) {
 		const amountMinor = (totals.get(payment.currency)?.amountMinor ?? 0) + payment.amountMinor;
 		totals.set(payment.currency, { ...payment, amountMinor });
 	}
 	return [...totals.values()].map(formatPaymentAmount).join(" + ");
+}
+
+export function formatCollectedTotal(payments) {
+	return formatTotal(payments.filter(isCollected));
 }
 
 /** Returns `{key, paymentId, title, subtitle}` for each payment that is started and not settled. */

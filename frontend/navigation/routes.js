@@ -3,6 +3,8 @@ import { ChangePasswordScreen } from "../screens/Account/ChangePasswordScreen.js
 import { ForgotPasswordScreen } from "../screens/Account/ForgotPasswordScreen.js";
 import { AnnotationScreen } from "../screens/AnnotationScreen.js";
 import { CameraScreen } from "../screens/Camera/CameraScreen.js";
+import { CollectionsScreen } from "../screens/Collections/CollectionsScreen.js";
+import { CompanyCollectionsScreen } from "../screens/Collections/CompanyCollectionsScreen.js";
 import { CompanySettingsScreen } from "../screens/CompanySettings/CompanySettingsScreen.js";
 import { DashboardScreen } from "../screens/Dashboard/DashboardScreen.js";
 import { MissionDetailScreen } from "../screens/MissionDetail/MissionDetailScreen.js";
@@ -15,6 +17,7 @@ import { PaymentReviewScreen } from "../screens/Payments/PaymentReviewScreen.js"
 import { PaymentsScreen } from "../screens/Payments/PaymentsScreen.js";
 import { PhotosScreen } from "../screens/Photos/PhotosScreen.js";
 import { PhotoViewerScreen } from "../screens/PhotoViewer/PhotoViewerScreen.js";
+import { SearchScreen } from "../screens/Search/SearchScreen.js";
 import { SettingsScreen } from "../screens/Settings/SettingsScreen.js";
 import { SignaturePadScreen } from "../screens/SignaturePadScreen.js";
 import { SignaturesScreen } from "../screens/SignaturesScreen.js";
@@ -50,6 +53,7 @@ export const SIGNED_OUT_ROUTES = [
  */
 export const SIGNED_IN_ROUTES = [
 	{ name: "Dashboard", component: DashboardScreen },
+	{ name: "Search", component: SearchScreen },
 	{ name: "NewMission", component: NewMissionScreen },
 	{ name: "MissionDetail", component: MissionDetailScreen },
 	{ name: "EditMission", component: EditMissionScreen },
@@ -80,6 +84,12 @@ export const SIGNED_IN_ROUTES = [
 		isAllowed: hasPaymentsModule,
 	},
 	{ name: "PaymentDetail", component: PaymentDetailScreen, isAllowed: hasPaymentsModule },
+	{ name: "Collections", component: CollectionsScreen, isAllowed: hasPaymentsModule },
+	{
+		name: "CompanyCollections",
+		component: CompanyCollectionsScreen,
+		isAllowed: (session) => isAdministrator(session) && hasPaymentsModule(session),
+	},
 	{ name: "CardChecks", component: CardChecksScreen, isAllowed: isAdministrator },
 	{
 		name: "Technicians",

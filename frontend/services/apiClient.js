@@ -87,6 +87,10 @@ export function createApiClient(options) {
 		resolveCardAttempt: (missionId, paymentId, outcome) =>
 			post(`${getCardAttemptsUrl(missionId, paymentId)}/resolve`, outcome),
 		listUnknownCardAttempts: () => get("/card-attempts/unknown"),
+		/** @returns {Promise<{totals: Schemas["CollectionTotal"][]}>} */
+		listCollectionTotals: (period) => get("/collections", period),
+		/** @returns {Promise<{payments: Schemas["OwnPayment"][]}>} */
+		listOwnPayments: (period) => get("/collections/own", period),
 
 		/** @returns {Promise<Schemas["Company"]>} */
 		updateCompany: (changes) => patch("/company", changes),

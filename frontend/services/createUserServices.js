@@ -1,17 +1,20 @@
 import { createAccountService } from "./accounts.js";
 import { createAdministrationService } from "./administration.js";
 import { createAvailabilityService } from "./availability.js";
+import { createCollectionService } from "./collections.js";
 import { createDispatchService } from "./dispatch.js";
 import { createDocumentService } from "./documents.js";
 import { createDraftService } from "./drafts.js";
 import { createDutyService } from "./duty.js";
 import { createGeoService } from "./geo.js";
+import { createLinkedTowService } from "./linkedTows.js";
 import { createMediaService } from "./media.js";
 import { createMediaFiles } from "./mediaFiles.js";
 import { createMissionService } from "./missions.js";
 import { createPaymentService } from "./payments.js";
 import { createPositionService } from "./position.js";
 import { createQueueService } from "./queue.js";
+import { createSearchService } from "./search.js";
 import { createSocketService } from "./socket.js";
 import { createStepService } from "./steps.js";
 import { createStore } from "./store.js";
@@ -28,10 +31,13 @@ const SERVICE_FACTORIES = {
 	queue: createQueueService,
 	availability: createAvailabilityService,
 	missions: createMissionService,
+	linkedTows: createLinkedTowService,
+	search: createSearchService,
 	steps: createStepService,
 	media: createMediaService,
 	documents: createDocumentService,
 	payments: createPaymentService,
+	collections: createCollectionService,
 	geo: createGeoService,
 	dispatch: createDispatchService,
 	duty: createDutyService,

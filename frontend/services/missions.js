@@ -12,6 +12,16 @@ import { CLOSED_RETENTION_MS } from "../domain/status.js";
 import { deleteDraft } from "./drafts.js";
 import { requeueRejectedCreation } from "./queue.js";
 
+/** Queues a new mission. `input` gets its `reference` and `createdAt` here. */
+export function enqueueMissionCreation(writer, adapters, input) {
+	const payload = {
+		...input,
+		reference: createReference(adapters.createUuid()),
+		createdAt: new Date(adapters.clock.now()).toISOString(),
+	};
+	return writer.enqueue({ entity: "mission", op: "create", payload });
+}
+
 /** Queues the part of `patch` that differs from the mission, if any. */
 export async function enqueueMissionUpdate(writer, patch) {
 	const payload = getChangedFields(await writer.requireMission(), patch);
@@ -44,13 +54,8 @@ export function createMissionService({ adapters, database, store, sync }) {
 		 */
 		async create(input, { draftKey } = {}) {
 			const id = adapters.createUuid();
-			const payload = {
-				...input,
-				reference: createReference(adapters.createUuid()),
-				createdAt: new Date(adapters.clock.now()).toISOString(),
-			};
 			await store.writeMission(id, async (writer) => {
-				await writer.enqueue({ entity: "mission", op: "create", payload });
+				await enqueueMissionCreation(writer, adapters, input);
 				if (draftKey) {
 					await deleteDraft(writer.connection, draftKey);
 				}

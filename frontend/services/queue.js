@@ -17,8 +17,12 @@ import { describeOperation, describeUpload } from "../domain/queueItems.js";
  * take new IDs, because the server answers a known ID with its recorded rejection.
  */
 export async function requeueRejectedCreation(writer, adapters, patch) {
-	const { id: missionId } = await writer.requireMission();
+	const { id: missionId, creationRejection } = await writer.requireMission();
 	const { typeData, ...details } = patch;
+	// No form edits the link, and a refused one names a repair that the server does not hold.
+	if (creationRejection?.fieldErrors?.some(({ field }) => field === "repairMissionId")) {
+		details.repairMissionId = null;
+	}
 	for (const operation of await listMissionOperations(writer.connection, [missionId])) {
 		const payload = isMissionCreation(operation)
 			? mergePatch(operation.payload, details)

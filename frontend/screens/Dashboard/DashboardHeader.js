@@ -32,6 +32,11 @@ export function DashboardHeader({ tab, counts, onTabChange }) {
 						</Text>
 					</View>
 				</View>
+				<IconButton
+					icon="search-outline"
+					label="Search"
+					onPress={() => navigation.navigate("Search")}
+				/>
 				{isDispatcher && (
 					<IconButton
 						icon="people-outline"

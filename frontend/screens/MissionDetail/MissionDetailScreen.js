@@ -10,6 +10,8 @@ import { getPermissions } from "../../domain/permissions.js";
 import { useJourney } from "../../hooks/useJourney.js";
 import { useMission } from "../../hooks/useMission.js";
 import { joinDetails } from "../../utils/text.js";
+import { RepairLink } from "../LinkedTow/RepairLink.js";
+import { TowOffer } from "../LinkedTow/TowOffer.js";
 import { ArrivalSheet } from "./ArrivalSheet.js";
 import { DetailsSection } from "./DetailsSection.js";
 import { DocumentsSection } from "./DocumentsSection.js";
@@ -61,8 +63,12 @@ function MissionDetail({ mission }) {
 		>
 			<MissionNotices mission={mission} onAnswerArrival={() => setIsArrivalDismissed(false)} />
 			<TransferNotice mission={mission} />
+			{mission.type === "repair" && (
+				<TowOffer repair={mission} isFixed={mission.typeData.isFixed} />
+			)}
 			<NextStopCard mission={mission} journey={journey} />
 			<TasksCard mission={mission} canRecord={permissions.canRecord} />
+			{mission.repairMissionId && <RepairLink repairId={mission.repairMissionId} />}
 			<PaymentsSection mission={mission} />
 			<DocumentsSection mission={mission} canResend={permissions.canResend} />
 			<TimelineCard mission={mission} />

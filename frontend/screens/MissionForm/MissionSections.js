@@ -4,6 +4,8 @@ import { FormField } from "../../components/FormField.js";
 import { EMAIL_INPUT_PROPS } from "../../components/TextField.js";
 import { normalizePlate } from "../../domain/input.js";
 import { SPACING } from "../../theme/tokens.js";
+import { GarageSuggestions } from "./GarageSuggestions.js";
+import { KnownPlate } from "./KnownPlate.js";
 import { MissionField } from "./MissionField.js";
 import { clearCoordinates, PickupSection } from "./PickupSection.js";
 
@@ -16,10 +18,17 @@ const SECTIONS = {
 };
 
 /** The cards that New mission and Edit details share. */
-export function MissionSections({ missionForm, hasVin = false }) {
+export function MissionSections({ missionForm, hasVin = false, hasPlateLookup = false }) {
 	return missionForm.sectionNames.map((name) => {
 		const Section = SECTIONS[name];
-		return <Section key={name} missionForm={missionForm} hasVin={hasVin} />;
+		return (
+			<Section
+				key={name}
+				missionForm={missionForm}
+				hasVin={hasVin}
+				hasPlateLookup={hasPlateLookup}
+			/>
+		);
 	});
 }
 
@@ -53,7 +62,7 @@ function MemberSection({ missionForm }) {
 	);
 }
 
-function VehicleSection({ missionForm, hasVin }) {
+function VehicleSection({ missionForm, hasVin, hasPlateLookup }) {
 	const { getValues, setValue } = missionForm.form;
 	return (
 		<Card title="Vehicle">
@@ -65,6 +74,7 @@ function VehicleSection({ missionForm, hasVin }) {
 				inputStyle={styles.plate}
 				onBlur={() => setValue("vehicle.plate", normalizePlate(getValues("vehicle.plate")))}
 			/>
+			{hasPlateLookup && <KnownPlate form={missionForm.form} />}
 			<View style={styles.row}>
 				<MissionField
 					missionForm={missionForm}
@@ -104,6 +114,7 @@ function GarageSection({ missionForm }) {
 				aria-label="Garage’s name"
 				icon="business-outline"
 			/>
+			<GarageSuggestions form={missionForm.form} />
 			<MissionField
 				missionForm={missionForm}
 				name="destination.address"

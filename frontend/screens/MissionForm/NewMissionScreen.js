@@ -91,7 +91,7 @@ function NewMissionForm({ initialDraft }) {
 			<SourceField missionForm={missionForm} />
 			<TypeField control={control} />
 			{isDispatcher && <AssigneeField control={control} />}
-			<MissionSections missionForm={missionForm} />
+			<MissionSections missionForm={missionForm} hasPlateLookup />
 		</Screen>
 	);
 }

@@ -27,13 +27,33 @@ const THEME_OPTIONS = [
 
 export function SettingsScreen({ navigation }) {
 	const { appVersion } = useServices().adapters;
-	const { user, company } = useSession();
+	const { user, company, modules } = useSession();
 	const [isSigningOut, setIsSigningOut] = useState(false);
 
 	return (
 		<Screen title="Settings" subtitle={company.name}>
 			<ProfileCard />
 			<DutyPermissionNotice />
+			{modules.payments && (
+				<RowGroup title="Payments">
+					<ListRow
+						icon="cash-outline"
+						tone="success"
+						title="My collections"
+						subtitle="Cash to hand in, today and this week"
+						onPress={() => navigation.navigate("Collections")}
+					/>
+					{user.role === "admin" && (
+						<ListRow
+							icon="wallet-outline"
+							tone="success"
+							title="Company collections"
+							subtitle="Totals for each technician"
+							onPress={() => navigation.navigate("CompanyCollections")}
+						/>
+					)}
+				</RowGroup>
+			)}
 			<SyncCard onOpenQueue={() => navigation.navigate("SyncQueue")} />
 			<ThemeCard />
 			{user.role === "admin" && (

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "../../components/Badge.js";
@@ -20,6 +21,7 @@ import { parseStepFormValue } from "../../domain/stepForm.js";
 import { getStepSuggestions } from "../../domain/stepSuggestions.js";
 import { useAction } from "../../hooks/useAction.js";
 import { SPACING } from "../../theme/tokens.js";
+import { TowOffer } from "../LinkedTow/TowOffer.js";
 import { GarageCard } from "./GarageCard.js";
 import { StepField } from "./StepField.js";
 import { useStepForm } from "./useStepForm.js";
@@ -41,6 +43,11 @@ export function StepForm({ mission, distanceUnit, title, subtitle }) {
 	const isErrorShown = Object.keys(form.formState.errors).length > 0;
 	const badge = SAVE_BADGES[isErrorShown ? "failed" : autosave.status];
 
+	const scrollRef = useRef(null);
+	// The offer of a tow appears below the last field, where the footer would hide it.
+	const revealOffer = () =>
+		form.getFieldState("isFixed").isDirty && scrollRef.current?.scrollToEnd();
+
 	const finishEditing = useAction(
 		form.handleSubmit(async () => {
 			const error = await saveNow();
@@ -53,6 +60,7 @@ export function StepForm({ mission, distanceUnit, title, subtitle }) {
 
 	return (
 		<Screen
+			scrollRef={scrollRef}
 			title={title}
 			subtitle={subtitle}
 			trailing={badge && <Badge {...badge} />}
@@ -89,6 +97,14 @@ export function StepForm({ mission, distanceUnit, title, subtitle }) {
 				</Card>
 			))}
 			{mission.type === "tow" && <GarageCard mission={mission} isEditable />}
+			{mission.type === "repair" && (
+				<TowOffer
+					repair={mission}
+					isFixed={values.isFixed}
+					onOpen={autosave.flush}
+					onOfferLayout={revealOffer}
+				/>
+			)}
 			<DiscardSheet guard={guard} noun={hasInvalidValue ? "reading" : "change"} />
 		</Screen>
 	);

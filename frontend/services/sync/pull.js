@@ -1,4 +1,5 @@
 import { getEntry, setEntry } from "../../database/entries.js";
+import { archiveGarages } from "../../database/garages.js";
 import {
 	deleteMission,
 	listExpiredMissionIds,
@@ -6,6 +7,7 @@ import {
 	markMissionsRemoved,
 	startCursorReset,
 } from "../../database/missions.js";
+import { deleteOldOwnPayments } from "../../database/ownPayments.js";
 import { refreshMissions } from "../../database/refreshMissions.js";
 import { CLOSED_RETENTION_MS } from "../../domain/status.js";
 import { saveProfile } from "../profile.js";
@@ -49,12 +51,15 @@ async function savePage(connection, context, page) {
 	await refreshMissions(connection, page, { missionIds: removedIds });
 	if (!page.hasMore) {
 		await deleteExpiredMissions(connection, context, Date.parse(page.serverTime));
+		await deleteOldOwnPayments(connection, Date.parse(page.serverTime));
 	}
 	return changes;
 }
 
 async function deleteExpiredMissions(connection, { adapters, filePaths, store }, serverTimeMs) {
-	for (const id of await listExpiredMissionIds(connection, serverTimeMs - CLOSED_RETENTION_MS)) {
+	const ids = await listExpiredMissionIds(connection, serverTimeMs - CLOSED_RETENTION_MS);
+	await archiveGarages(connection, ids);
+	for (const id of ids) {
 		if (!store.isRetained(id)) {
 			await adapters.files.remove(filePaths.getMissionDirectory(id));
 			await deleteMission(connection, id);

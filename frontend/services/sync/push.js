@@ -5,6 +5,7 @@ import {
 	postponeOperation,
 	rejectOperation,
 } from "../../database/operations.js";
+import { getOperationPayments, saveOwnPayments } from "../../database/ownPayments.js";
 import { refreshMissions } from "../../database/refreshMissions.js";
 import { deleteUpload } from "../../database/uploads.js";
 import { isTemporaryError } from "../../domain/errors.js";
@@ -119,6 +120,9 @@ async function saveResponse(context, batch, response) {
 		for (const media of deletedMedia) {
 			await deleteUpload(connection, media.id);
 		}
+		// The answer has no record of a mission that has gone to someone else.
+		const payments = await getOperationPayments(connection, applied, profile.get().company);
+		await saveOwnPayments(connection, payments);
 		if (availability) {
 			await saveAvailability(connection, availability);
 		}

@@ -1,5 +1,6 @@
 import { createProblem } from "../../jest/scriptedServer.js";
 import { startPhone } from "../../jest/startPhone.js";
+import { takePayment } from "../../jest/takePayment.js";
 
 const rejectWith = (code) => ({ outcome: "rejected", code });
 const APPLIED = { outcome: "applied" };
@@ -188,9 +189,7 @@ test("sends a payment in its queue position, on its own route", async () => {
 	const phone = await startPhone();
 	await phone.setOnline(false);
 	const id = await phone.createMission();
-	await phone.services.store.writeMission(id, (writer) =>
-		writer.enqueue({ entity: "payment", entityId: "p", op: "create", payload: { id: "p" } }),
-	);
+	await takePayment(phone, id);
 	await phone.services.missions.update(id, { notes: "paid" });
 
 	await phone.setOnline(true);

@@ -1,0 +1,31 @@
+import { useQuery } from "@tanstack/react-query";
+import { useUserServices } from "../context/SessionContext.js";
+import { MINUTE_MS } from "../utils/time.js";
+import { useLocalQuery } from "./useLocalQuery.js";
+import { useIsOnline } from "./useSyncStatus.js";
+
+function usePolledQuery(queryKey, queryFn) {
+	const isOnline = useIsOnline();
+	const query = useQuery({ queryKey, queryFn, enabled: isOnline, refetchInterval: MINUTE_MS });
+	const error = isOnline ? query.error : { code: "network_unreachable" };
+	return { data: query.data, updatedAtMs: query.dataUpdatedAt, error, refetch: query.refetch };
+}
+
+/**
+ * Returns `{data, error, refetch, refreshError}`. `data` is the user's collected payments in
+ * `period`, read from the phone; `refreshError` says why they were not checked with the server.
+ */
+export function useOwnCollections(period) {
+	const { collections } = useUserServices();
+	const refresh = usePolledQuery(["ownPayments", period], () => collections.refreshOwn(period));
+	const { data, error, refetch } = useLocalQuery(["collections", period], () =>
+		collections.listOwn(period),
+	);
+	return { data, error, refetch, refreshError: refresh.error };
+}
+
+/** Returns `{data, updatedAtMs, error, refetch}`; `data` is the server's totals per user. */
+export function useCompanyCollections(period) {
+	const { collections } = useUserServices();
+	return usePolledQuery(["collectionTotals", period], () => collections.listCompanyTotals(period));
+}
