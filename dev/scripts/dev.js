@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { PASSWORD, STAFF } from "../seed/company.js";
+import { STAFF } from "../seed/company.js";
 import { SEED_DOMAIN, seedDevCompany } from "../seed/index.js";
 import { startPlatform } from "../servers/platform.js";
 import { createDatabasePool, DATABASE_URL } from "../stack/database.js";
@@ -11,6 +11,7 @@ import { startMetroServers } from "../stack/metro.js";
 import { getLanAddress } from "../stack/network.js";
 import { LOCAL_DIRECTORY } from "../stack/paths.js";
 import { runUntilInterrupted } from "../stack/runUntilInterrupted.js";
+import { printSummary } from "./summary.js";
 
 const PORTS = { api: 8080, proxy: 8083, inbox: 8084, platform: 8085, cardTerminals: 8086 };
 
@@ -47,11 +48,6 @@ async function startPlatformPage({ operator, server }, companyId) {
 	return platform;
 }
 
-function printRows(title, rows) {
-	console.log(`\n${title}`);
-	rows.forEach(([label, value]) => console.log(`  ${label.padEnd(20)}${value}`));
-}
-
 await runUntilInterrupted(async (addCleanup) => {
 	console.log("Building the server. The first build takes several minutes.");
 	const stack = await startStack({
@@ -72,7 +68,7 @@ await runUntilInterrupted(async (addCleanup) => {
 	const metro = await startMetroServers({ phoneApiUrl, previewApiUrl: stack.proxy.url });
 	addCleanup(metro.close);
 
-	printRows("Layby is running. Ctrl-C stops everything.", [
+	printSummary([
 		["App preview", metro.previewUrl],
 		["Development build", metro.phoneUrl],
 		["API", phoneApiUrl],
@@ -81,9 +77,5 @@ await runUntilInterrupted(async (addCleanup) => {
 		["Card terminals", stack.cardTerminals.url],
 		["Server log", path.relative(process.cwd(), stack.server.logPath)],
 	]);
-	printRows(
-		`Logins, all with the password ${PASSWORD}`,
-		Object.values(STAFF).map(({ role, mailbox }) => [role, `${mailbox}@${SEED_DOMAIN}`]),
-	);
 	return { exited: metro.exited };
 });
