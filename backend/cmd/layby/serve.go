@@ -50,6 +50,12 @@ func runServe(ctx context.Context, call invocation) error {
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
+	var metricsListener net.Listener
+	if settings.MetricsAddress != "" {
+		if metricsListener, err = new(net.ListenConfig).Listen(ctx, "tcp", settings.MetricsAddress); err != nil {
+			return errors.Join(fmt.Errorf("listen on METRICS_ADDRESS: %w", err), listener.Close())
+		}
+	}
 	logger.Info("listening", "address", listener.Addr().String())
 
 	// Background work outlives the listener, so that the last requests still reach sockets and jobs.
@@ -60,6 +66,9 @@ func runServe(ctx context.Context, call invocation) error {
 		defer stopBackground()
 		return serveHTTP(ctx, listener, instance.Handler, logger)
 	})
+	if metricsListener != nil {
+		group.Go(func() error { return serveHTTP(ctx, metricsListener, instance.API.Metrics.Handler, logger) })
+	}
 	return group.Wait()
 }
 
@@ -82,7 +91,7 @@ func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler,
 	case <-ctx.Done():
 	}
 
-	logger.Info("shutting down")
+	logger.Info("shutting down", "address", listener.Addr().String())
 	shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 	defer cancel()
 	err := server.Shutdown(shutdownContext)

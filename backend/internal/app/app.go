@@ -26,6 +26,7 @@ import (
 	"layby/internal/link"
 	"layby/internal/mail"
 	"layby/internal/media"
+	"layby/internal/metrics"
 	"layby/internal/mission"
 	"layby/internal/missionfile"
 	"layby/internal/missionmail"
@@ -101,6 +102,7 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 
 	api := &httpapi.Server{
 		Logger:        logger,
+		Metrics:       metrics.NewRegistry(pool, hub.CountSockets, logger),
 		Now:           now,
 		Pool:          pool,
 		Redis:         redisClient,

@@ -24,6 +24,7 @@ type Config struct {
 	MailFrom           string   `env:"MAIL_FROM,notEmpty"`
 	PublicURL          string   `env:"PUBLIC_URL,notEmpty"`
 	HTTPAddress        string   `env:"HTTP_ADDRESS" envDefault:":8080"`
+	MetricsAddress     string   `env:"METRICS_ADDRESS"`
 	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
 	NominatimURL       string   `env:"NOMINATIM_URL"`
 	OSRMURL            string   `env:"OSRM_URL"`

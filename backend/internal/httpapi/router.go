@@ -28,7 +28,7 @@ func NewRouter(server *Server, trustedProxies []string) (*gin.Engine, error) {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
 	engine.Use(
-		server.logRequest,
+		server.recordRequest,
 		gzip.Gzip(gzip.BestSpeed, gzip.WithCustomShouldCompressFn(isCompressible)),
 		gin.CustomRecoveryWithWriter(nil, recoverPanic),
 		setResponseHeaders,
@@ -99,17 +99,19 @@ func recoverPanic(c *gin.Context, recovered any) {
 	writeProblem(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 }
 
-// logRequest logs the route's pattern, because a path or query can hold an address or a position.
-func (s *Server) logRequest(c *gin.Context) {
+// recordRequest logs and counts the route's pattern, because a path or query can hold an address or a position.
+func (s *Server) recordRequest(c *gin.Context) {
 	startedAt := time.Now()
 	c.Next()
+	duration := time.Since(startedAt)
+	s.Metrics.ObserveRequest(c.Request.Method, c.FullPath(), c.Writer.Status(), duration)
 
 	level := slog.LevelInfo
 	attributes := []slog.Attr{
 		slog.String("method", c.Request.Method),
 		slog.String("route", c.FullPath()),
 		slog.Int("status", c.Writer.Status()),
-		slog.Float64("duration_ms", float64(time.Since(startedAt).Microseconds())/1000),
+		slog.Float64("duration_ms", float64(duration.Microseconds())/1000),
 	}
 	if failure := c.Errors.Last(); failure != nil {
 		level, attributes = slog.LevelError, append(attributes, slog.String("error", failure.Error()))

@@ -19,6 +19,7 @@ import (
 	"layby/internal/geo"
 	"layby/internal/link"
 	"layby/internal/media"
+	"layby/internal/metrics"
 	"layby/internal/mission"
 	"layby/internal/missionfile"
 	"layby/internal/payment"
@@ -30,6 +31,7 @@ import (
 // Server holds what the handlers call.
 type Server struct {
 	Logger        *slog.Logger
+	Metrics       *metrics.Registry
 	Now           func() time.Time
 	Pool          *pgxpool.Pool
 	Redis         *redis.Client

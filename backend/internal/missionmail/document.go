@@ -14,7 +14,8 @@ import (
 )
 
 const (
-	documentJobKind = "mail.document"
+	// DocumentJobKind is the job that e-mails one document to one recipient.
+	DocumentJobKind = "mail.document"
 	outcomeTimeout  = 10 * time.Second
 )
 
@@ -42,7 +43,7 @@ func (m *Mailer) QueueDocument(change *mission.Change, document *mission.Documen
 	document.Deliveries = make([]mission.Delivery, len(document.Recipients))
 	for index, recipient := range document.Recipients {
 		document.Deliveries[index] = mission.Delivery{Recipient: recipient, State: mission.SendQueued}
-		change.AddJobs(worker.NewJob(documentJobKind, deliveryPayload{
+		change.AddJobs(worker.NewJob(DocumentJobKind, deliveryPayload{
 			subjectIDs: getSubjectIDs(change, document.ID),
 			SendID:     *document.SendID, RemoteKey: *document.RemoteKey, Recipient: recipient,
 		}))

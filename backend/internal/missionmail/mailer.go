@@ -44,7 +44,7 @@ func NewMailer(companies *company.Store, missions *mission.Store, files *mission
 		companies: companies, missions: missions, files: files, links: links, sender: sender,
 		attachmentSlots: make(chan struct{}, maxAttachmentsInMemory),
 	}
-	mail.HandleJobs(jobs, documentJobKind, mailer.sendDocument)
+	mail.HandleJobs(jobs, DocumentJobKind, mailer.sendDocument)
 	mail.HandleJobs(jobs, paperFormJobKind, mailer.sendPaperForm)
 	mail.HandleJobs(jobs, problemJobKind, mailer.sendProblemReport)
 	mail.HandleJobs(jobs, signingJobKind, mailer.sendSigningLink)
