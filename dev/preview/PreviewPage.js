@@ -10,6 +10,7 @@ const HAND_OFF_DESCRIPTIONS = {
 	navigationTargets: ({ address, lat, lng }) => `Navigating to ${address || `${lat}, ${lng}`}`,
 	viewedPdfs: () => "Opened a PDF in a new tab",
 	sharedPdfs: ({ title }) => `Shared ${title}`,
+	sharedTexts: ({ text }) => `Shared “${text}”`,
 };
 
 function subscribeToDevice(listener) {

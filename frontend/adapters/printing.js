@@ -1,5 +1,6 @@
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 import { withStorageErrors } from "./errors.js";
 
 const A4_POINTS = { width: 595, height: 842 };
@@ -29,4 +30,8 @@ export const printing = {
 export const sharing = {
 	sharePdf: (uri, { title }) =>
 		shareAsync(uri, { dialogTitle: title, mimeType: "application/pdf", UTI: "com.adobe.pdf" }),
+	/** expo-sharing takes only files. Android ignores `url`, so a link goes in the text. */
+	async shareText(text, { title }) {
+		await Share.share({ message: text }, { dialogTitle: title });
+	},
 };

@@ -1,5 +1,6 @@
 import { printAsync, printToFileAsync } from "expo-print";
-import { printing } from "./printing.js";
+import { Share } from "react-native";
+import { printing, sharing } from "./printing.js";
 
 jest.mock("expo-file-system", () => ({ Paths: { availableDiskSpace: 1e9 } }));
 jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
@@ -10,6 +11,15 @@ test("prints on A4 and returns the page count", async () => {
 	const actual = await printing.createPdf("<p>Report</p>");
 	expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
 	expect(actual).toEqual({ uri: "file:///cache/report.pdf", pageCount: 3 });
+});
+
+test("hands a text to the system's share sheet", async () => {
+	const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "dismissedAction" });
+	await sharing.shareText("https://layby.example/track/TOKEN", { title: "Share" });
+	expect(share).toHaveBeenCalledWith(
+		{ message: "https://layby.example/track/TOKEN" },
+		{ dialogTitle: "Share" },
+	);
 });
 
 test("treats a closed preview as success", async () => {

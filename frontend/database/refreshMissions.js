@@ -10,7 +10,7 @@ import { confirmUpload, listMissionUploads } from "./uploads.js";
  * (`missionIds`) or the arrival of server records. A record older than the stored one is ignored.
  *
  * @returns `{mission, previous}` for each new server record; `previous` is the `{status,
- * assigneeId}` that the phone showed before, or null
+ * assigneeId, isDropOffSigned}` that the phone showed before, or null
  */
 export async function refreshMissions(connection, actor, { missionIds = [], serverRecords = [] }) {
 	const receivedRecords = new Map(serverRecords.map((record) => [record.id, record]));
@@ -51,7 +51,11 @@ export async function refreshMissions(connection, actor, { missionIds = [], serv
 			await saveOwnPayments(connection, listPaymentsOfUser(row.serverRecord, actor.user.id));
 			changes.push({
 				mission,
-				previous: previous && { status: previous.status, assigneeId: previous.assigneeId },
+				previous: previous && {
+					status: previous.status,
+					assigneeId: previous.assigneeId,
+					isDropOffSigned: Boolean(previous.serverRecord?.dropOff?.signedAt),
+				},
 			});
 		}
 	}

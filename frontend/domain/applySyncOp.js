@@ -32,6 +32,11 @@ const APPLIERS = {
 		...mission,
 		media: mission.media.filter((media) => media.id !== entityId),
 	}),
+	"dropOff.create": addDropOff,
+	"dropOff.resend": (mission, { payload }) =>
+		mission.dropOff
+			? { ...mission, dropOff: queueSigningLink(mission.dropOff, payload.email) }
+			: mission,
 	"payment.create": addPayment,
 	"payment.update": voidPayment,
 };
@@ -153,6 +158,38 @@ function addMedia(mission, { entityId, payload }, { user }) {
 		isLate: false,
 	};
 	return { ...mission, media: [...mission.media, media] };
+}
+
+function addDropOff(mission, { entityId, payload: { email, ...details } }, { user }) {
+	if (containsId(mission.events, entityId)) {
+		return mission;
+	}
+	const { vehicleLocation, keyLocation, at } = details;
+	const dropOff = {
+		vehicleLocation,
+		keyLocation,
+		at,
+		createdBy: user.id,
+		sendId: entityId,
+		sendCount: 0,
+	};
+	const isLate = isClosed(mission) || mission.assigneeId !== user.id;
+	const event = createEvent({ id: entityId, type: "dropOffRecorded", isLate, ...details }, user);
+	return {
+		...mission,
+		...(!isLate && { dropOff: queueSigningLink(dropOff, email) }),
+		events: [...mission.events, event],
+	};
+}
+
+function queueSigningLink(dropOff, recipient) {
+	return {
+		...dropOff,
+		sendCount: dropOff.sendCount + 1,
+		delivery: { recipient, state: "queued", isRefused: false, sentAt: null },
+		linkExpiresAt: null,
+		signedAt: null,
+	};
 }
 
 function addPayment(mission, { payload }, { user, company }) {

@@ -23,7 +23,7 @@ export function toEmailPatch(mission, { member, garage }) {
 	};
 }
 
-const SEND_STATE_LABELS = {
+export const SEND_STATE_LABELS = {
 	queued: { label: "Queued", icon: "time", tone: "info" },
 	sent: { label: "Sent", icon: "checkmark-circle", tone: "success" },
 	failed: { label: "Retrying", icon: "refresh", tone: "warning" },

@@ -44,6 +44,8 @@ const MESSAGES = {
 	payload_too_large: "That is too large to send.",
 	payment_read_only: "This payment can no longer be changed.",
 	rate_limited: "Too many attempts. Wait a few minutes and try again.",
+	send_limit_reached:
+		"The link has been sent 10 times, which is the limit. The garage can still sign on this phone.",
 	service_unavailable: "The server is busy. Try again in a moment.",
 	signature_missing: "A name and a signature are needed.",
 	stale_assignment: "The mission is now with someone else.",

@@ -47,6 +47,7 @@ export const MEDIA_CATEGORY_LABELS = {
 	left: "Left",
 	right: "Right",
 	damage: "Damage",
+	dropOff: "Drop-off",
 	other: "Other",
 	paperForm: "Paper form",
 	blank: "Sketch",

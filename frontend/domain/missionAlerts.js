@@ -1,4 +1,5 @@
 import { joinDetails } from "../utils/text.js";
+import { getDropOffStage } from "./dropOff.js";
 import { formatAddress, TYPE_LABELS } from "./labels.js";
 import { getPendingTransfer, isClosed, isIncomingTransfer } from "./status.js";
 
@@ -20,6 +21,22 @@ function getAlertTitle({ mission, previous }, userId) {
 	return isReturned ? `${mission.transfers.at(-1).toUserName} didn’t take your mission` : null;
 }
 
+function getSignatureAlert({ mission, previous }, userId) {
+	const stage = getDropOffStage(mission);
+	const isNew = mission.dropOff?.signedAt && previous && !previous.isDropOffSigned;
+	if (!isNew || mission.assigneeId !== userId || !["signed", "ready"].includes(stage)) {
+		return null;
+	}
+	return {
+		title: `${mission.destination.garageName} has signed`,
+		body:
+			stage === "ready"
+				? "You can finish the mission now."
+				: "Add what’s missing, then finish the mission.",
+		missionId: mission.id,
+	};
+}
+
 /**
  * Returns the notification for a `{mission, previous}` change, or null when the user need not be
  * told. It shows on the lock screen, so it names neither the member nor the vehicle.
@@ -28,5 +45,5 @@ export function getMissionAlert(change, userId) {
 	const title = getAlertTitle(change, userId);
 	const { id, type, pickup } = change.mission;
 	const body = joinDetails(TYPE_LABELS[type].label, formatAddress(pickup));
-	return title && { title, body, missionId: id };
+	return title ? { title, body, missionId: id } : getSignatureAlert(change, userId);
 }

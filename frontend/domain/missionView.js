@@ -1,4 +1,5 @@
 import { applySyncOp } from "./applySyncOp.js";
+import { getDropOffStage } from "./dropOff.js";
 import { getPendingTransfer, getTab } from "./status.js";
 
 export function isMissionCreation(operation) {
@@ -71,6 +72,7 @@ export function summarizeMission(mission) {
 		...summary,
 		transfers: pendingTransfer ? [pendingTransfer] : [],
 		statusChangedAt: lastMove?.receivedAt ?? mission.createdAt,
+		dropOffStage: getDropOffStage(mission),
 		statusReason: lastMove?.reason ?? "",
 	};
 }
@@ -83,7 +85,8 @@ export function getListPosition(mission, userId) {
 		return { tab, sortRank: mission.assigneeId ? 1 : 0, sortTime: createdAtMs };
 	}
 	if (tab === "inProgress") {
-		return { tab, sortRank: mission.problemReportedAt ? 1 : 0, sortTime: -createdAtMs };
+		const isWaiting = mission.problemReportedAt || getDropOffStage(mission) === "waiting";
+		return { tab, sortRank: isWaiting ? 1 : 0, sortTime: -createdAtMs };
 	}
 	const needsReassignment = mission.status === "refused" && mission.assigneeId !== userId;
 	return { tab, sortRank: needsReassignment ? 0 : 1, sortTime: -Date.parse(mission.closedAt) };

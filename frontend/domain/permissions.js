@@ -11,6 +11,10 @@ export function getPermissions(mission, { user, modules, isDispatcher }) {
 		canRecord: canRecordWork(mission, user.id),
 		canEdit: isOpen && (isAssignee || isDispatcher),
 		canResend: isAssignee || isDispatcher,
+		canShareLivePage:
+			(isAssignee || isDispatcher) &&
+			(isOpen || mission.status === "finished") &&
+			!mission.creationRejection,
 		canReportProblem: canRecordWork(mission, user.id) && !mission.problemReportedAt,
 		canAssign: isDispatcher && ["assigned", "refused"].includes(mission.status),
 		// A dispatcher assigns an unanswered mission again instead of transferring it.

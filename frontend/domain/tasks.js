@@ -57,6 +57,11 @@ function getSignatureTask(mission) {
 	};
 }
 
+function describeMissingSignature(mission, signer) {
+	const name = getExpectedSignerName(mission, signer);
+	return signer === "garage" && mission.dropOff ? `Waiting for ${name} to sign online` : name;
+}
+
 /** Returns the three tasks of a mission, each `{id, icon, title, detail, isComplete}`. */
 export function getTasks(mission) {
 	return [getPhotoTask(mission), getStepTask(mission), getSignatureTask(mission)];
@@ -79,7 +84,7 @@ export function getFinishChecklist(mission) {
 			title: `${SIGNER_LABELS[signer]} signature`,
 			detail: signature
 				? `Signed by ${signature.signerName}`
-				: getExpectedSignerName(mission, signer),
+				: describeMissingSignature(mission, signer),
 			isComplete: signature !== null,
 		};
 	});

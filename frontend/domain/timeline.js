@@ -108,6 +108,28 @@ function describeRejectedUpdate(event, mission) {
 	};
 }
 
+function describeDropOff(event) {
+	return {
+		title: "Night drop-off",
+		detail: joinDetails(
+			event.userName,
+			`Vehicle: ${event.vehicleLocation}`,
+			`Keys: ${event.keyLocation}`,
+		),
+		icon: "moon",
+		tone: "info",
+	};
+}
+
+function describeOnlineSignature(event) {
+	return {
+		title: "Garage signed online",
+		detail: event.signerName,
+		icon: "create",
+		tone: "success",
+	};
+}
+
 // An installed app can meet an event type that a newer server has introduced.
 function describeUnknownEvent(event) {
 	return {
@@ -124,6 +146,8 @@ const DESCRIBERS = {
 	problemReported: describeProblem,
 	rejectedTransition: describeRejectedTransition,
 	rejectedUpdate: describeRejectedUpdate,
+	dropOffRecorded: describeDropOff,
+	dropOffSigned: describeOnlineSignature,
 };
 
 /** Returns `{title, detail, icon, tone}` for a MissionEvent. `detail` may be empty. */

@@ -7,6 +7,7 @@ import { CollectionsScreen } from "../screens/Collections/CollectionsScreen.js";
 import { CompanyCollectionsScreen } from "../screens/Collections/CompanyCollectionsScreen.js";
 import { CompanySettingsScreen } from "../screens/CompanySettings/CompanySettingsScreen.js";
 import { DashboardScreen } from "../screens/Dashboard/DashboardScreen.js";
+import { DropOffScreen } from "../screens/DropOff/DropOffScreen.js";
 import { MissionDetailScreen } from "../screens/MissionDetail/MissionDetailScreen.js";
 import { EditMissionScreen } from "../screens/MissionForm/EditMissionScreen.js";
 import { NewMissionScreen } from "../screens/MissionForm/NewMissionScreen.js";
@@ -75,6 +76,7 @@ export const SIGNED_IN_ROUTES = [
 	},
 	{ name: "Signatures", component: SignaturesScreen },
 	{ name: "SignaturePad", component: SignaturePadScreen, options: NO_BACK_SWIPE },
+	{ name: "DropOff", component: DropOffScreen },
 	{ name: "Payments", component: PaymentsScreen, isAllowed: hasPaymentsModule },
 	{ name: "PaymentForm", component: PaymentFormScreen, isAllowed: hasPaymentsModule },
 	{

@@ -1,6 +1,6 @@
 import { findSignature, getRequiredSigners, VEHICLE_SIDES } from "../domain/media.js";
 
-const PHOTO_ORDER = [...VEHICLE_SIDES, "damage", "other"];
+const PHOTO_ORDER = [...VEHICLE_SIDES, "damage", "dropOff", "other"];
 
 /** Returns the photos in walk-round order. A paper form is for the platform alone. */
 export function getPhotos(mission) {

@@ -1,6 +1,7 @@
 import { DOCUMENT_LABELS } from "../domain/labels.js";
 import { formatCount } from "../utils/text.js";
 import { getDocumentMedia, getPhotos, getSketches } from "./documentMedia.js";
+import { renderDropOff } from "./dropOff.js";
 import { renderFigureRows } from "./figures.js";
 import { renderPayments, renderSignatures, renderTimeline } from "./history.js";
 import { html } from "./html.js";
@@ -33,6 +34,7 @@ function renderReportSections(mission, company, images) {
 	const photos = getPhotos(mission);
 	return [
 		renderStepDetails(mission, company),
+		renderDropOff(mission),
 		renderTimeline(mission),
 		renderSection("Photos", renderFigureRows(photos, images), formatCount(photos.length, "photo")),
 		renderSection("Sketches", renderFigureRows(getSketches(mission), images)),

@@ -136,3 +136,19 @@ describe("getDocumentMedia", () => {
 		expect(renderDocument(kind, mission).match(/<img/g)).toHaveLength(expectedIds.length);
 	});
 });
+
+test("shows where a night drop-off left the vehicle and the keys", () => {
+	const dropOff = {
+		vehicleLocation: "Bay <3>",
+		keyLocation: "Key drop box",
+		at: "2027-01-10T02:10:00Z",
+		signedAt: "2027-01-10T08:05:00Z",
+		delivery: { recipient: "pat@example.com" },
+	};
+
+	const actual = extractText(renderDocument("report", createFinishedMission("tow", { dropOff })));
+
+	expect(actual).toMatch(
+		/Night drop-off .* Bay &lt;3&gt; Keys left Key drop box .* pat@example.com/,
+	);
+});

@@ -11,6 +11,7 @@ import { PressableScale } from "../components/PressableScale.js";
 import { Screen } from "../components/Screen.js";
 import { Text } from "../components/Text.js";
 import { useTheme } from "../context/ThemeContext.js";
+import { canRecordDropOff } from "../domain/dropOff.js";
 import { formatVehicle, SIGNER_LABELS } from "../domain/labels.js";
 import { findSignature, getMissingSigners, getRequiredSigners } from "../domain/media.js";
 import { getExpectedSignerName } from "../domain/signers.js";
@@ -18,6 +19,7 @@ import { useNow } from "../hooks/useNow.js";
 import { RADIUS, SIZES, SPACING } from "../theme/tokens.js";
 import { joinDetails } from "../utils/text.js";
 import { formatDayAndTime } from "../utils/time.js";
+import { DropOffRow } from "./shared/DropOffRow.js";
 import { MissionLoader } from "./shared/MissionLoader.js";
 import { ReadOnlyNotice } from "./shared/ReadOnlyNotice.js";
 
@@ -76,6 +78,7 @@ function SignerList({ mission, canRecord }) {
 }
 
 function SignerCard({ mission, signer, onSign }) {
+	const navigation = useNavigation();
 	const { colors } = useTheme();
 	const now = useNow();
 	const signature = findSignature(mission, signer);
@@ -91,7 +94,11 @@ function SignerCard({ mission, signer, onSign }) {
 					signature ? (
 						<Badge icon="checkmark" tone="success" label="Signed" />
 					) : (
-						<Badge icon="time" tone="warning" label="Not signed" />
+						<Badge
+							icon="time"
+							tone="warning"
+							label={signer === "garage" && mission.dropOff ? "To sign online" : "Not signed"}
+						/>
 					)
 				}
 				style={styles.header}
@@ -142,12 +149,19 @@ function SignerCard({ mission, signer, onSign }) {
 					</Text>
 				</PressableScale>
 			)}
+			{signer === "garage" && onSign && canRecordDropOff(mission) && (
+				<DropOffRow
+					style={styles.dropOff}
+					onPress={() => navigation.navigate("DropOff", { missionId: mission.id })}
+				/>
+			)}
 		</Card>
 	);
 }
 
 const styles = StyleSheet.create({
 	header: { minHeight: 0, paddingVertical: 0 },
+	dropOff: { marginVertical: -SPACING.xs, paddingVertical: SPACING.xs },
 	signature: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
 	preview: { flex: 5, height: 88, overflow: "hidden", borderRadius: RADIUS.input, borderWidth: 1 },
 	details: { flex: 4, gap: SPACING.sm },

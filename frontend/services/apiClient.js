@@ -64,6 +64,8 @@ export function createApiClient(options) {
 		/** @returns {Promise<Schemas["Document"]>} */
 		sendDocument: (fields, file) => upload("/documents", fields, file, DOCUMENT_TIMEOUT_MS),
 		downloadFile,
+		/** @returns {Promise<{url: string, expiresAt: string}>} */
+		createTrackingLink: (missionId) => post(`/missions/${missionId}/tracking-links`),
 
 		/** @returns {Promise<Schemas["Pickup"]>} */
 		reverseGeocode: ({ lat, lng }) => get("/geo/reverse", { lat, lng }),

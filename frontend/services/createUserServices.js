@@ -8,6 +8,7 @@ import { createDraftService } from "./drafts.js";
 import { createDutyService } from "./duty.js";
 import { createGeoService } from "./geo.js";
 import { createLinkedTowService } from "./linkedTows.js";
+import { createLinkService } from "./links.js";
 import { createMediaService } from "./media.js";
 import { createMediaFiles } from "./mediaFiles.js";
 import { createMissionService } from "./missions.js";
@@ -38,6 +39,7 @@ const SERVICE_FACTORIES = {
 	documents: createDocumentService,
 	payments: createPaymentService,
 	collections: createCollectionService,
+	links: createLinkService,
 	geo: createGeoService,
 	dispatch: createDispatchService,
 	duty: createDutyService,

@@ -30,13 +30,20 @@ export function createPositionService({ adapters: { location, clock } }) {
 		return reading;
 	}
 
+	/** Returns `{lat, lng, at}` from the last 5 minutes, or null, without waiting. */
+	function getRecent() {
+		const reading = position.get();
+		return reading && clock.now() - Date.parse(reading.at) <= RECENT_AGE_MS ? reading : null;
+	}
+
 	return {
 		get: position.get,
 		subscribe: position.subscribe,
-		/** Returns `{lat, lng, at}` from the last 5 minutes, or null, without waiting. */
-		getRecent() {
-			const reading = position.get();
-			return reading && clock.now() - Date.parse(reading.at) <= RECENT_AGE_MS ? reading : null;
+		getRecent,
+		/** Returns the `{at, lat, lng}` of an event that happens now. */
+		getEventStamp() {
+			const { lat = null, lng = null } = getRecent() ?? {};
+			return { at: new Date(clock.now()).toISOString(), lat, lng };
 		},
 		/** Reads the position if the permission is already granted. */
 		async refresh() {

@@ -12,11 +12,6 @@ import { enqueueMissionUpdate } from "./missions.js";
 
 /** The assignee's status moves. Repeating a move that is already made changes nothing. */
 export function createStepService({ adapters, store, profile, position, socket }) {
-	function getTimeAndPosition() {
-		const { lat = null, lng = null } = position.getRecent() ?? {};
-		return { at: new Date(adapters.clock.now()).toISOString(), lat, lng };
-	}
-
 	/** Returns the event, or null when the mission is already at or past `toStatus`. */
 	async function writeTransition(writer, toStatus, details = {}) {
 		const mission = await writer.requireMission();
@@ -30,7 +25,7 @@ export function createStepService({ adapters, store, profile, position, socket }
 		if (!getAllowedStatuses(mission.type, fromStatus).includes(toStatus)) {
 			throw new AppError("invalid_transition", `cannot move from ${fromStatus} to ${toStatus}`);
 		}
-		const move = { fromStatus, toStatus, ...getTimeAndPosition() };
+		const move = { fromStatus, toStatus, ...position.getEventStamp() };
 		const { id } = await writer.enqueue({
 			entity: "mission",
 			op: "transition",
@@ -115,7 +110,13 @@ export function createStepService({ adapters, store, profile, position, socket }
 					entity: "missionEvent",
 					entityId: adapters.createUuid(),
 					op: "create",
-					payload: { missionId, type: "problemReported", problem, reason, ...getTimeAndPosition() },
+					payload: {
+						missionId,
+						type: "problemReported",
+						problem,
+						reason,
+						...position.getEventStamp(),
+					},
 				}),
 			),
 	};

@@ -34,6 +34,7 @@ export function createHardware({ storage, switches = {}, onSwitchChange = () => 
 			printedHtml: [],
 			viewedPdfs: [],
 			sharedPdfs: [],
+			sharedTexts: [],
 			crashReports: [],
 			breadcrumbs: [],
 			haptics: [],

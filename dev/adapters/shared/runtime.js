@@ -54,6 +54,7 @@ export function createRuntime({ hardware, clock, uris, initialUrl, sendRequest, 
 				fileSystem.readBlob(uri);
 				recordHandOff("sharedPdfs", { uri, title });
 			},
+			shareText: async (text, { title }) => recordHandOff("sharedTexts", { text, title }),
 		},
 		linking: {
 			openUrl: async (url) => recordHandOff("openedUrls", url),

@@ -3,12 +3,16 @@ import { EmptyState } from "../../components/EmptyState.js";
 import { useCameraPermission } from "../../hooks/useCameraPermission.js";
 import { DarkScreen } from "../shared/DarkScreen.js";
 import { MissionLoader } from "../shared/MissionLoader.js";
+import { DropOffCamera } from "./DropOffCamera.js";
 import { PaperFormCamera } from "./PaperFormCamera.js";
 import { VehicleCamera } from "./VehicleCamera.js";
+
+const CAMERAS_BY_CATEGORY = { paperForm: PaperFormCamera, dropOff: DropOffCamera };
 
 export function CameraScreen({ route }) {
 	const { missionId, category } = route.params;
 	const { permission, isRefused, request, openSettings } = useCameraPermission();
+	const Camera = CAMERAS_BY_CATEGORY[category] ?? VehicleCamera;
 	const requestPermission = useEffectEvent(request);
 
 	useEffect(() => {
@@ -38,13 +42,7 @@ export function CameraScreen({ route }) {
 			title="Camera"
 			loadingScreen={<DarkScreen title="Camera" />}
 		>
-			{({ mission }) =>
-				category === "paperForm" ? (
-					<PaperFormCamera mission={mission} />
-				) : (
-					<VehicleCamera mission={mission} initialCategory={category} />
-				)
-			}
+			{({ mission }) => <Camera mission={mission} initialCategory={category} />}
 		</MissionLoader>
 	);
 }

@@ -1,3 +1,4 @@
+import { getSigningLinkState } from "../../domain/dropOff.js";
 import { getPendingTransfer, isClosed, isIncomingTransfer } from "../../domain/status.js";
 import { joinDetails } from "../../utils/text.js";
 import { formatAge, formatDayAndTime } from "../../utils/time.js";
@@ -30,6 +31,27 @@ function getClosingNote({ status, statusReason, closedAt }, nowMs) {
 	};
 }
 
+const DROP_OFF_NOTES = {
+	waiting: { icon: "moon-outline", text: "Night drop-off · waiting for the garage" },
+	refused: {
+		icon: "alert-circle-outline",
+		tone: "danger",
+		text: "The garage’s link wasn’t delivered",
+	},
+	expired: { icon: "time-outline", tone: "warning", text: "The garage’s link has expired" },
+	signed: { icon: "checkmark-circle-outline", tone: "success", text: "Garage signed" },
+	ready: {
+		icon: "checkmark-circle-outline",
+		tone: "success",
+		text: "Garage signed · ready to finish",
+	},
+};
+
+function getDropOffNote({ dropOff, dropOffStage }, nowMs) {
+	const linkState = dropOffStage === "waiting" && getSigningLinkState(dropOff, nowMs);
+	return DROP_OFF_NOTES[linkState] ?? DROP_OFF_NOTES[dropOffStage];
+}
+
 /** Returns the `{icon, text, tone?}` lines that a card shows under the address. */
 export function getCardNotes(mission, { user, isDispatcher }, nowMs) {
 	return [
@@ -38,6 +60,7 @@ export function getCardNotes(mission, { user, isDispatcher }, nowMs) {
 			icon: "chatbubble-outline",
 			text: getPendingTransfer(mission).reason,
 		},
+		getDropOffNote(mission, nowMs),
 		isClosed(mission) && getClosingNote(mission, nowMs),
 		!isClosed(mission) &&
 			mission.problemReportedAt && {

@@ -7,6 +7,7 @@ import { Text } from "../../components/Text.js";
 import { useUserServices } from "../../context/SessionContext.js";
 import { useToast } from "../../context/ToastContext.js";
 import { getDocumentParties, toEmailPatch } from "../../domain/documents.js";
+import { canRecordDropOff } from "../../domain/dropOff.js";
 import { getFinishChecklist } from "../../domain/tasks.js";
 import { useAction } from "../../hooks/useAction.js";
 import { usePayments } from "../../hooks/usePayments.js";
@@ -14,6 +15,7 @@ import { useIsOnline } from "../../hooks/useSyncStatus.js";
 import { useTapGuard } from "../../hooks/useTapGuard.js";
 import { SPACING } from "../../theme/tokens.js";
 import { formatCount } from "../../utils/text.js";
+import { DropOffRow } from "../shared/DropOffRow.js";
 import { EmailFields, useEmailForm } from "./EmailFields.js";
 import { getTaskRoute, TaskRow } from "./TaskRow.js";
 
@@ -59,7 +61,7 @@ export function FinishSheet({ mission, onNavigate, onClose }) {
 			subtitle="Tap one to go straight to it"
 		>
 			<RowList style={styles.rows}>
-				{checklist.map((task) => (
+				{checklist.flatMap((task) => [
 					<TaskRow
 						key={task.id}
 						task={task}
@@ -67,8 +69,14 @@ export function FinishSheet({ mission, onNavigate, onClose }) {
 						onPress={
 							task.isComplete ? undefined : () => onNavigate(...getTaskRoute(task, mission.id))
 						}
-					/>
-				))}
+					/>,
+					task.signer === "garage" && canRecordDropOff(mission) && (
+						<DropOffRow
+							key="dropOff"
+							onPress={() => onNavigate("DropOff", { missionId: mission.id })}
+						/>
+					),
+				])}
 			</RowList>
 			<Button label="Finish mission" isDisabled />
 		</Sheet>

@@ -15,6 +15,8 @@ import { TowOffer } from "../LinkedTow/TowOffer.js";
 import { ArrivalSheet } from "./ArrivalSheet.js";
 import { DetailsSection } from "./DetailsSection.js";
 import { DocumentsSection } from "./DocumentsSection.js";
+import { DropOffCard } from "./DropOffCard.js";
+import { LivePageRow } from "./LivePageRow.js";
 import { MissionMap } from "./MissionMap.js";
 import { MissionNotices } from "./MissionNotices.js";
 import { MoreActions } from "./MoreActions.js";
@@ -54,7 +56,10 @@ function MissionDetail({ mission }) {
 			title={TYPE_LABELS[mission.type].label}
 			subtitle={joinDetails(mission.reference, SOURCE_LABELS[mission.source])}
 			trailing={<StatusBadge mission={mission} />}
-			hero={!mission.closedAt && <MissionMap mission={mission} path={journey?.path} />}
+			hero={
+				!mission.closedAt &&
+				!mission.dropOff && <MissionMap mission={mission} path={journey?.path} />
+			}
 			footer={
 				(permissions.canMove || permissions.canAssign) && (
 					<StepActions mission={mission} permissions={permissions} />
@@ -66,9 +71,11 @@ function MissionDetail({ mission }) {
 			{mission.type === "repair" && (
 				<TowOffer repair={mission} isFixed={mission.typeData.isFixed} />
 			)}
+			<DropOffCard mission={mission} canResend={permissions.canResend} />
 			<NextStopCard mission={mission} journey={journey} />
 			<TasksCard mission={mission} canRecord={permissions.canRecord} />
 			{mission.repairMissionId && <RepairLink repairId={mission.repairMissionId} />}
+			{permissions.canShareLivePage && <LivePageRow mission={mission} />}
 			<PaymentsSection mission={mission} />
 			<DocumentsSection mission={mission} canResend={permissions.canResend} />
 			<TimelineCard mission={mission} />

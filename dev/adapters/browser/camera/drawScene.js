@@ -13,6 +13,7 @@ const FRAMINGS = {
 	left: { view: "left", x: 300, y: 420, scale: 1.2 },
 	right: { view: "right", x: 300, y: 420, scale: 1.2 },
 	damage: { view: "left", x: 730, y: 400, scale: 3.1 },
+	dropOff: { view: "right", x: 300, y: 440, scale: 0.95 },
 	other: { view: "right", x: 560, y: 410, scale: 2.2 },
 };
 
