@@ -45,10 +45,12 @@ export async function startFakeStack({ ports = {} } = {}) {
 		users: [],
 		invitations: [],
 		callersByCredential: new Map(),
+		linksByPath: new Map(),
 		switches: { ...DEFAULT_SWITCHES },
 		sendMail: createMailer(inbox.smtpUrl),
 	};
 	const server = await listenOnLoopback(createApiServer(state), ports.api);
+	state.url = server.url;
 	const control = await listenOnLoopback(createServer(createControlApp(state)), ports.control);
 	const proxy = await startProxy({ port: ports.proxy, targetUrl: server.url });
 	return {

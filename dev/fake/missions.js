@@ -15,8 +15,10 @@ export function getTimestamp() {
 }
 
 function getBusyUserId(mission) {
-	const isBusy = mission && !mission.problemReportedAt && !isLate(mission, mission.assigneeId);
-	return isBusy ? mission.assigneeId : null;
+	if (!mission || mission.problemReportedAt || isLate(mission, mission.assigneeId)) {
+		return null;
+	}
+	return mission.dropOff?.createdBy === mission.assigneeId ? null : mission.assigneeId;
 }
 
 function updateAvailability(company, previous, mission) {

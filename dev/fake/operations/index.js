@@ -2,6 +2,7 @@ import { findMission, getMission, isVisible } from "../access.js";
 import { changeMission } from "../missions.js";
 import { checkSchema } from "../openapi.js";
 import { createFieldProblem, Problem } from "../problem.js";
+import { recordDropOff, resendSigningLink } from "./dropOff.js";
 import { createMedia, deleteMedia, updateMedia } from "./media.js";
 import { createMission, reportProblem, updateMission } from "./mission.js";
 import { applyTransition } from "./transition.js";
@@ -16,6 +17,8 @@ const APPLIERS = new Map([
 	["media.create", createMedia],
 	["media.update", updateMedia],
 	["media.delete", deleteMedia],
+	["dropOff.create", recordDropOff],
+	["dropOff.resend", resendSigningLink],
 ]);
 
 export function getMissionId({ entity, entityId, payload }) {

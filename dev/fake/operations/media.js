@@ -8,7 +8,7 @@ import { checkSchema } from "../openapi.js";
 import { createFieldProblem, Problem, requireFound, requireLine } from "../problem.js";
 
 const CATEGORIES_BY_KIND = {
-	photo: [...VEHICLE_SIDES, "damage", "other"],
+	photo: [...VEHICLE_SIDES, "damage", "dropOff", "other"],
 	paperForm: ["paperForm"],
 	sketch: ["blank", "vehicleOutline"],
 	signature: ["mission", "payment"],

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { isDispatcher } from "../../../frontend/domain/modules.js";
 import { SECOND_MS } from "../../../frontend/utils/time.js";
 import { getMission, isHolder } from "../access.js";
-import { createMissionMessage } from "../mail.js";
+import { createMissionMessage, describeOutcome } from "../mail.js";
 import { changeMission, getTimestamp } from "../missions.js";
 import { createFieldProblem, parseOptionalEmail, Problem, requireFound } from "../problem.js";
 import { storeFile } from "./files.js";
@@ -57,9 +57,7 @@ async function deliverDocument(context, mission, document, delivery) {
 		}),
 	);
 	changeMission(company, mission, () => {
-		delivery.state = outcome === "sent" ? "sent" : "failed";
-		delivery.isRefused = outcome === "refused";
-		delivery.sentAt = outcome === "sent" ? getTimestamp() : null;
+		Object.assign(delivery, describeOutcome(outcome));
 		updateSendState(document);
 	});
 	if (outcome === "failed") {

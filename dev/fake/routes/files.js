@@ -6,11 +6,11 @@ import { findMedia } from "../operations/media.js";
 import { Problem, requireFound } from "../problem.js";
 
 const FILE_SIGNATURES = { jpg: "ffd8ff", png: "89504e47", pdf: "255044462d" };
-const IMAGE_LIMITS = { extensions: ["jpg", "png"], maxMebibytes: 8 };
+export const IMAGE_LIMITS = { extensions: ["jpg", "png"], maxMebibytes: 8 };
 
 /** Stores the request's file, whose type is read from its first bytes, and returns its key. */
 export function storeFile({ company, file }, mission, { extensions, maxMebibytes }) {
-	if (file.size > maxMebibytes * 1024 * 1024) {
+	if (file.buffer.length > maxMebibytes * 1024 * 1024) {
 		throw new Problem("payload_too_large", `file exceeds the limit of ${maxMebibytes} MiB`);
 	}
 	const header = file.buffer.toString("hex", 0, 8);

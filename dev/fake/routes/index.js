@@ -6,6 +6,7 @@ import { dispatchHandlers } from "./dispatch.js";
 import { documentHandlers } from "./documents.js";
 import { fileHandlers } from "./files.js";
 import { geoHandlers } from "./geo.js";
+import { linkHandlers } from "./links.js";
 import { paymentHandlers } from "./payments.js";
 import { platformHandlers } from "./platform.js";
 import { syncHandlers } from "./sync.js";
@@ -23,6 +24,7 @@ export const HANDLERS = {
 	...documentHandlers,
 	...fileHandlers,
 	...geoHandlers,
+	...linkHandlers,
 	...paymentHandlers,
 	...platformHandlers,
 	...syncHandlers,
