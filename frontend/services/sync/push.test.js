@@ -1,3 +1,4 @@
+import { AxiosError } from "axios";
 import { createProblem } from "../../jest/scriptedServer.js";
 import { startPhone } from "../../jest/startPhone.js";
 import { takePayment } from "../../jest/takePayment.js";
@@ -93,6 +94,30 @@ test.each([200, 401, 403])(
 		expect(await phone.services.queue.count()).toEqual({ pendingCount: 1, attentionCount: 0 });
 	},
 );
+
+describe("when requests time out on a connected network", () => {
+	async function createDuringTimeouts() {
+		const phone = await startPhone();
+		phone.server.intercept = () => Promise.reject(new AxiosError("timeout", AxiosError.ETIMEDOUT));
+		await phone.createMission();
+		return phone;
+	}
+
+	test("keeps the work pending", async () => {
+		const phone = await createDuringTimeouts();
+		expect(await phone.services.queue.count()).toEqual({ pendingCount: 1, attentionCount: 0 });
+	});
+
+	test("sends it once the server answers", async () => {
+		const phone = await createDuringTimeouts();
+
+		phone.server.intercept = () => null;
+		phone.device.advanceTime(10_000);
+		await phone.settle();
+
+		expect(listApplied(phone.server)).toEqual(["create"]);
+	});
+});
 
 test("sends pending work once a captive portal lets requests through", async () => {
 	const phone = await startPhone();

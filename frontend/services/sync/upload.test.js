@@ -73,6 +73,15 @@ describe("when the second upload gets a 500", () => {
 		]);
 	});
 
+	test("sends a later status", async () => {
+		const { phone, id } = await failSecondUpload();
+
+		await phone.services.steps.arrive(id);
+		await phone.settle();
+
+		expect(phone.server.missions.get(id).status).toBe("on_site");
+	});
+
 	test("retries it after the backoff", async () => {
 		const { phone, id } = await failSecondUpload();
 		phone.server.intercept = () => null;
