@@ -25,10 +25,10 @@ import (
 const JobKind = "webhook.deliver"
 
 const (
-	requestTimeout     = 15 * time.Second
-	maxIdleConnections = 32
-	maxResponseBytes   = 64 << 10
-	maxRetryAfter      = 24 * time.Hour
+	requestTimeout   = 15 * time.Second
+	maxResponseBytes = 64 << 10
+	maxRetryAfter    = 24 * time.Hour
+	maxPostponement  = 5 * time.Minute
 )
 
 // retryDelays follow the failed attempts in order, and span about three days.
@@ -46,14 +46,15 @@ type endpoint struct {
 type Sender struct {
 	pool       *pgxpool.Pool
 	httpClient *http.Client
+	limiter    *requestLimiter
 }
 
 // NewSender returns a sender that follows no redirect. It accepts private addresses, because
 // only the operator sets a webhook URL.
 func NewSender(pool *pgxpool.Pool) *Sender {
 	transport := http.DefaultTransport.(*http.Transport).Clone()
-	transport.MaxIdleConnsPerHost = maxIdleConnections
-	return &Sender{pool: pool, httpClient: &http.Client{
+	transport.MaxIdleConnsPerHost = MaxConcurrentRequests
+	return &Sender{pool: pool, limiter: newRequestLimiter(), httpClient: &http.Client{
 		Transport:     transport,
 		Timeout:       requestTimeout,
 		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
@@ -81,7 +82,11 @@ func (s *Sender) Deliver(ctx context.Context, attempt worker.Attempt) error {
 		return worker.Discard(err)
 	}
 
+	if !s.limiter.tryAcquire(payload.CompanyID) {
+		return postponeMessage(attempt)
+	}
 	status, header, err := s.postMessage(ctx, target, "msg_"+attempt.JobID.String(), body)
+	s.limiter.release(payload.CompanyID)
 	switch {
 	case err != nil:
 		return scheduleRetry(attempt, 0, fmt.Errorf("webhook of company %s: %w", payload.CompanyID, err))
@@ -144,6 +149,12 @@ func scheduleRetry(attempt worker.Attempt, minimumDelay time.Duration, cause err
 	}
 	delay := max(retryDelays[attempt.Number-1], minimumDelay)
 	return worker.RetryAfter(delay+rand.N(delay/10), cause)
+}
+
+// postponeMessage waits longer as the message ages, so that the backlog of a dead endpoint costs few writes.
+func postponeMessage(attempt worker.Attempt) error {
+	maxDelay := min(max(time.Since(attempt.CreatedAt)/10, time.Second), maxPostponement)
+	return worker.Postpone(rand.N(maxDelay))
 }
 
 // parseRetryAfter accepts seconds or an HTTP date, and returns 0 for any other value.

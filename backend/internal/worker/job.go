@@ -94,7 +94,7 @@ func (a Attempt) DecodePayload(target any) error {
 
 // Handler runs a job at least once, so it must be idempotent. A nil result deletes the job.
 // An error retries it without limit after 5 s × 2^n, at most 10 minutes, unless the error
-// comes from RetryAfter or Discard. Errors are logged and must hold no personal data.
+// comes from RetryAfter, Postpone or Discard. Errors are logged and must hold no personal data.
 type Handler func(ctx context.Context, attempt Attempt) error
 
 // RetryAfter makes the job run again after delay. A nil cause marks a planned repeat, such as
@@ -103,14 +103,20 @@ func RetryAfter(delay time.Duration, cause error) error {
 	return &retryError{delay: delay, cause: cause}
 }
 
+// Postpone makes a job whose work did not start run again after delay, with the same attempt number.
+func Postpone(delay time.Duration) error {
+	return &retryError{delay: delay, isPostponement: true}
+}
+
 // Discard logs cause and deletes the job without a retry.
 func Discard(cause error) error {
 	return &discardError{cause: cause}
 }
 
 type retryError struct {
-	delay time.Duration
-	cause error
+	delay          time.Duration
+	cause          error
+	isPostponement bool
 }
 
 func (e *retryError) Error() string { return fmt.Sprintf("retry after %s: %v", e.delay, e.cause) }

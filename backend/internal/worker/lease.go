@@ -107,16 +107,19 @@ func (w *Worker) storeOutcome(ctx context.Context, kind string, attempt Attempt,
 		return err
 	}
 
-	delay, cause := getRetryDelay(attempt.Number), handlerErr
+	delay, cause, attemptCount := getRetryDelay(attempt.Number), handlerErr, attempt.Number
 	if retry, hasDelay := errors.AsType[*retryError](handlerErr); hasDelay {
 		delay, cause = retry.delay, retry.cause
+		if retry.isPostponement {
+			attemptCount--
+		}
 	}
 	if cause != nil {
 		logger.Warn("job failed", "retryDelay", delay, "error", cause)
 	}
 	_, err := w.pool.Exec(ctx,
-		`UPDATE jobs SET run_at = now() + $3::interval, lease_expires_at = NULL WHERE id = $1 AND attempts = $2`,
-		attempt.JobID, attempt.Number, delay)
+		`UPDATE jobs SET run_at = now() + $3::interval, lease_expires_at = NULL, attempts = $4 WHERE id = $1 AND attempts = $2`,
+		attempt.JobID, attempt.Number, delay, attemptCount)
 	return err
 }
 
