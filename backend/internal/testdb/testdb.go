@@ -5,13 +5,10 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"fmt"
-	"io/fs"
 	"net/url"
 	"os"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -19,7 +16,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"layby/internal/postgres"
-	"layby/migrations"
 )
 
 const maintenanceDatabase = "postgres"
@@ -64,66 +60,6 @@ func createFromTemplate(t testing.TB, templateName string) string {
 	require.NoError(t, executeMaintenance("CREATE DATABASE "+name+" TEMPLATE "+templateName))
 	t.Cleanup(func() { require.NoError(t, executeMaintenance("DROP DATABASE "+name+" WITH (FORCE)")) })
 	return buildURL(name, url.Values{"pool_max_conns": {"4"}, "synchronous_commit": {"off"}})
-}
-
-// getTemplate returns a database named after the migrations' content, so checkouts with different
-// migrations can share a server. It is built once, under a lock, and renamed when complete.
-var getTemplate = sync.OnceValues(func() (string, error) {
-	ctx := context.Background()
-	digest, err := hashMigrations()
-	if err != nil {
-		return "", err
-	}
-	name := fmt.Sprintf("layby_template_%x", digest[:8])
-
-	connection, err := pgx.Connect(ctx, buildURL(maintenanceDatabase, nil))
-	if err != nil {
-		return "", err
-	}
-	defer connection.Close(ctx)
-	if _, err := connection.Exec(ctx, `SELECT pg_advisory_lock(hashtext($1))`, name); err != nil {
-		return "", err
-	}
-	var isBuilt bool
-	err = connection.QueryRow(ctx, `SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)`, name).Scan(&isBuilt)
-	if err != nil || isBuilt {
-		return name, err
-	}
-	return name, buildTemplate(ctx, name)
-})
-
-func buildTemplate(ctx context.Context, name string) error {
-	partialName := name + "_partial"
-	err := executeMaintenance("DROP DATABASE IF EXISTS "+partialName+" WITH (FORCE)", "CREATE DATABASE "+partialName)
-	if err != nil {
-		return err
-	}
-	pool, err := postgres.Open(ctx, buildURL(partialName, nil))
-	if err != nil {
-		return err
-	}
-	err = postgres.Migrate(pool)
-	pool.Close()
-	if err != nil {
-		return err
-	}
-	return executeMaintenance("ALTER DATABASE " + partialName + " RENAME TO " + name)
-}
-
-func hashMigrations() ([]byte, error) {
-	names, err := fs.Glob(migrations.Files, "*.sql")
-	if err != nil {
-		return nil, err
-	}
-	hash := sha256.New()
-	for _, name := range names {
-		content, err := migrations.Files.ReadFile(name)
-		if err != nil {
-			return nil, err
-		}
-		hash.Write(append([]byte(name), content...))
-	}
-	return hash.Sum(nil), nil
 }
 
 func executeMaintenance(statements ...string) error {
