@@ -110,7 +110,7 @@ func (s *Service) sendResetCode(ctx context.Context, attempt worker.Attempt) err
 	}
 
 	return s.sender.Send(ctx, mail.Message{
-		ID: getMessageID(attempt), To: email, Subject: "Reset your Layby password",
+		ID: getMessageID(attempt), QueuedAt: attempt.CreatedAt, To: email, Subject: "Reset your Layby password",
 		Content: mail.Content{
 			Brand:      "Layby",
 			Heading:    "Reset your password",

@@ -18,6 +18,9 @@ import (
 // smtpTimeout is one deadline for a whole message, so it allows for a 15 MiB attachment.
 const smtpTimeout = 2 * time.Minute
 
+// maxDeferralAge is the give-up time of RFC 5321. Some servers answer 4xx for ever to a mistyped domain.
+const maxDeferralAge = 5 * 24 * time.Hour
+
 // ErrRefused marks a permanent refusal of the recipient or the message. Any other error of
 // Send is temporary.
 var ErrRefused = errors.New("message permanently refused")
@@ -26,7 +29,9 @@ var ErrRefused = errors.New("message permanently refused")
 type Message struct {
 	// ID is the local part of the Message-ID. A retry reuses it, so receivers can drop a duplicate.
 	ID string
-	To string
+	// QueuedAt is optional. After maxDeferralAge, a deferral of the message counts as a refusal.
+	QueuedAt time.Time
+	To       string
 	// ReplyTo is optional.
 	ReplyTo    string
 	Subject    string
@@ -114,7 +119,8 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 	failure := fmt.Errorf("%s: SMTP reply code %d", sendErr.Reason, sendErr.ErrorCode())
 	// A 5xx answer to MAIL FROM is about this server's configuration, which the operator can correct.
 	isAboutMessage := sendErr.Reason == gomail.ErrSMTPRcptTo || sendErr.Reason == gomail.ErrSMTPDataClose
-	if isAboutMessage && sendErr.ErrorCode() >= 500 {
+	isOverdue := !message.QueuedAt.IsZero() && time.Since(message.QueuedAt) > maxDeferralAge
+	if isAboutMessage && (sendErr.ErrorCode() >= 500 || (sendErr.IsTemp() && isOverdue)) {
 		return fmt.Errorf("%w: %w", ErrRefused, failure)
 	}
 	return failure

@@ -4,6 +4,7 @@ import (
 	"errors"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -114,6 +115,25 @@ func TestSendClassifiesFailure(t *testing.T) {
 			assert.NotContains(t, err.Error(), recipient)
 		})
 	}
+}
+
+func TestSendGivesUpOnRecipientDeferredForFiveDays(t *testing.T) {
+	sender, server := startSender(t)
+	server.SetReply(recipient, "450 domain not found")
+
+	err := sender.Send(t.Context(), Message{ID: "1", To: recipient, QueuedAt: time.Now().Add(-maxDeferralAge - time.Hour)})
+
+	assert.ErrorIs(t, err, ErrRefused)
+}
+
+func TestSendNeverGivesUpOnServerFault(t *testing.T) {
+	sender, server := startSender(t)
+	server.SetReply("MAIL", "451 local error")
+
+	err := sender.Send(t.Context(), Message{ID: "1", To: recipient, QueuedAt: time.Now().Add(-maxDeferralAge - time.Hour)})
+
+	require.Error(t, err)
+	assert.NotErrorIs(t, err, ErrRefused)
 }
 
 func TestSendRefusesMalformedRecipient(t *testing.T) {

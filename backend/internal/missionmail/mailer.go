@@ -97,10 +97,11 @@ func (s subject) createMessage(attempt worker.Attempt, heading string) mail.Mess
 		details = append(details, mail.Detail{Label: "Garage", Value: s.mission.Destination.GarageName})
 	}
 	return mail.Message{
-		ID:      attempt.JobID.String(),
-		To:      s.company.PlatformEmail,
-		ReplyTo: contact.Email,
-		Subject: fmt.Sprintf("%s · %s · %s", heading, s.mission.Reference, vehicle.Plate),
+		ID:       attempt.JobID.String(),
+		QueuedAt: attempt.CreatedAt,
+		To:       s.company.PlatformEmail,
+		ReplyTo:  contact.Email,
+		Subject:  fmt.Sprintf("%s · %s · %s", heading, s.mission.Reference, vehicle.Plate),
 		Content: mail.Content{
 			Brand: s.company.Name, Heading: heading, Details: details,
 			Footer: []string{contact.Address, contact.Phone, contact.Email},

@@ -2,25 +2,48 @@
 package mailtest
 
 import (
+	"crypto/tls"
+	"crypto/x509"
 	"net"
-	"net/textproto"
+	"net/http/httptest"
+	"net/url"
 	"slices"
-	"strings"
 	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 )
 
-// Server accepts cleartext SMTP on a loopback port and keeps the messages.
+// Encryption is how a server protects its connections.
+type Encryption int
+
+// The encryption modes.
+const (
+	Cleartext Encryption = iota
+	StartTLS
+	ImplicitTLS
+)
+
+// Options configures a server. With a Username, it requires AUTH PLAIN.
+type Options struct {
+	Encryption Encryption
+	Username   string
+	Password   string
+}
+
+// Server accepts SMTP on a loopback port and keeps the messages.
 type Server struct {
 	// URL is a value for SMTP_URL.
 	URL string
+	// RootCAs trusts the certificate of a server with encryption.
+	RootCAs *x509.CertPool
 
-	t        testing.TB
-	mutex    sync.Mutex
-	replies  map[string]string
-	received []receivedMessage
+	t         testing.TB
+	options   Options
+	tlsConfig *tls.Config
+	mutex     sync.Mutex
+	replies   map[string]string
+	received  []receivedMessage
 }
 
 type receivedMessage struct {
@@ -28,25 +51,57 @@ type receivedMessage struct {
 	data      []byte
 }
 
-// NewServer starts a server that stops when the test ends.
+// NewServer starts a cleartext server that stops when the test ends.
 func NewServer(t testing.TB) *Server {
+	t.Helper()
+	return NewServerWithOptions(t, Options{})
+}
+
+// NewServerWithOptions is NewServer with encryption or authentication.
+func NewServerWithOptions(t testing.TB, options Options) *Server {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = listener.Close() })
 
-	server := &Server{URL: "smtp://" + listener.Addr().String() + "?tls=none", t: t, replies: map[string]string{}}
+	server := &Server{URL: options.buildURL(listener.Addr()), t: t, options: options, replies: map[string]string{}}
+	if options.Encryption != Cleartext {
+		server.tlsConfig, server.RootCAs = getCertificate()
+	}
 	go func() {
 		for {
 			connection, err := listener.Accept()
 			if err != nil {
 				return
 			}
-			go server.serveConnection(textproto.NewConn(connection))
+			go (&session{server: server, connection: connection}).serve()
 		}
 	}()
 	return server
 }
+
+func (o Options) buildURL(address net.Addr) string {
+	smtpURL := url.URL{Scheme: "smtp", Host: address.String()}
+	switch o.Encryption {
+	case Cleartext:
+		smtpURL.RawQuery = "tls=none"
+	case ImplicitTLS:
+		smtpURL.Scheme = "smtps"
+	}
+	if o.Username != "" {
+		smtpURL.User = url.UserPassword(o.Username, o.Password)
+	}
+	return smtpURL.String()
+}
+
+// getCertificate returns httptest's self-signed certificate for 127.0.0.1, and a pool that trusts it.
+var getCertificate = sync.OnceValues(func() (*tls.Config, *x509.CertPool) {
+	source := httptest.NewTLSServer(nil)
+	defer source.Close()
+	rootCAs := x509.NewCertPool()
+	rootCAs.AddCert(source.Certificate())
+	return &tls.Config{Certificates: source.TLS.Certificates}, rootCAs
+})
 
 // SetReply overrides the answer to a verb such as "QUIT", or to RCPT for one address.
 // An empty reply restores the default.
@@ -81,40 +136,8 @@ func (s *Server) getReplyOverride(verb, recipient string) string {
 	return s.replies[verb]
 }
 
-func (s *Server) serveConnection(connection *textproto.Conn) {
-	defer func() { _ = connection.Close() }()
-	var recipient string
-	for reply := "220 mailtest"; connection.PrintfLine("%s", reply) == nil; {
-		line, err := connection.ReadLine()
-		if err != nil {
-			return
-		}
-		verb, argument, _ := strings.Cut(line, " ")
-		if verb == "RCPT" {
-			recipient = strings.Trim(strings.TrimPrefix(argument, "TO:"), "<>")
-		}
-		if reply = s.getReplyOverride(verb, recipient); reply != "" {
-			continue
-		}
-		switch verb {
-		case "DATA":
-			reply = s.receiveMessage(connection, recipient)
-		case "QUIT":
-			reply = "221 closing"
-		default:
-			reply = "250 ok"
-		}
-	}
-}
-
-func (s *Server) receiveMessage(connection *textproto.Conn, recipient string) (reply string) {
-	_ = connection.PrintfLine("354 send the message")
-	data, err := connection.ReadDotBytes()
-	if err != nil {
-		return "451 incomplete message"
-	}
+func (s *Server) addMessage(message receivedMessage) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	s.received = append(s.received, receivedMessage{recipient: recipient, data: data})
-	return "250 accepted"
+	s.received = append(s.received, message)
 }
