@@ -69,15 +69,29 @@ export function removeIncompleteDuplicates(garages) {
 	);
 }
 
-/** Returns the garages that can complete the form's `destination`; none once it has an address. */
+/** Returns the garages that match the name in the form's `destination`, until one is filled in. */
 export function suggestGarages(garages, destination) {
-	if (destination.address.trim() !== "") {
-		return [];
-	}
 	const typedKey = toSearchKey(destination.garageName);
-	return garages.filter(
-		({ garageName, address, email }) =>
-			toSearchKey(garageName).includes(typedKey) &&
-			(garageName !== destination.garageName || address || (email && !destination.email)),
+	const hasDetails = ({ address, email }) => Boolean(address || email);
+	const isFilledIn = (garage) =>
+		garage.garageName === destination.garageName &&
+		(hasDetails(destination) || !hasDetails(garage));
+	return garages.some(isFilledIn)
+		? []
+		: garages.filter(({ garageName }) => toSearchKey(garageName).includes(typedKey));
+}
+
+/**
+ * Returns `[fieldName, value]` for each form field that the mission of a known plate would change.
+ * A typed value outlives a blank one, unless it was typed for a member of another name.
+ */
+export function listKnownPlateChanges(mission, values) {
+	const isSameMember = toSearchKey(mission.member.name).includes(toSearchKey(values.member.name));
+	const fieldNames = { member: ["name", "phone", "email"], vehicle: ["make", "model"] };
+	return Object.entries(fieldNames).flatMap(([group, names]) =>
+		names
+			.filter((name) => mission[group][name] !== values[group][name])
+			.filter((name) => mission[group][name] || !isSameMember)
+			.map((name) => [`${group}.${name}`, mission[group][name]]),
 	);
 }

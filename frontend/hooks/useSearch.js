@@ -13,9 +13,12 @@ export function useMissionSearch(text, limit) {
 }
 
 /** Returns the summary of the plate's open mission, or else of its last one, or null. */
-export function usePlateMission(plate) {
+export function usePlateMission(plate, options) {
 	const { search } = useUserServices();
-	return useLocalQuery(["plate", toSearchKey(plate)], () => search.findByPlate(plate)).data ?? null;
+	return (
+		useLocalQuery(["plate", toSearchKey(plate)], () => search.findByPlate(plate), options).data ??
+		null
+	);
 }
 
 /** Returns the destinations that were used last, newest first. */

@@ -67,7 +67,7 @@ function OfferCard({ status, onPress, onLayout }) {
 				icon="car"
 				tone="warning"
 				title="Not fixed. Does it need a tow?"
-				subtitle="The member, vehicle and pickup carry over."
+				subtitle="The details carry over."
 				style={styles.row}
 			/>
 			<Button

@@ -63,7 +63,7 @@ function TowForm({ repairId, onCreated }) {
 			<TextField
 				label={garages.length > 0 ? "Another garage" : "Garage"}
 				aria-label="Garage’s name"
-				placeholder="Its name"
+				placeholder="Garage’s name"
 				icon="business-outline"
 				autoCapitalize="words"
 				autoComplete="off"

@@ -10,10 +10,9 @@ export function GarageSuggestions({ form }) {
 	const garages = suggestGarages(useRecentGarages(), destination);
 
 	function fillGarage(garage) {
-		for (const name of ["garageName", "address", "lat", "lng"]) {
+		for (const name of ["garageName", "address", "email", "lat", "lng"]) {
 			form.setValue(`destination.${name}`, garage[name]);
 		}
-		form.setValue("destination.email", garage.email || destination.email);
 		form.clearErrors("destination");
 	}
 

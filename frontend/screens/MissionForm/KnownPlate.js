@@ -1,37 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
-import { get, useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
 import { RowGroup } from "../../components/RowGroup.js";
 import { Text } from "../../components/Text.js";
 import { formatVehicle, getStatusLabel, TYPE_LABELS } from "../../domain/labels.js";
+import { listKnownPlateChanges } from "../../domain/search.js";
 import { isClosed } from "../../domain/status.js";
 import { usePlateMission } from "../../hooks/useSearch.js";
 import { joinDetails } from "../../utils/text.js";
 
-/** Returns `[fieldName, value]` for each detail that the mission has. */
-function listKnownFields({ member, vehicle }) {
-	return Object.entries({
-		"member.name": member.name,
-		"member.phone": member.phone,
-		"member.email": member.email,
-		"vehicle.make": vehicle.make,
-		"vehicle.model": vehicle.model,
-	}).filter(([, value]) => value);
-}
-
 /** Warns of an open mission on the typed plate, and offers the member and vehicle of its last one. */
 export function KnownPlate({ form }) {
 	const [member, vehicle] = useWatch({ control: form.control, name: ["member", "vehicle"] });
-	const mission = usePlateMission(vehicle.plate);
+	const { isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+	// The form would otherwise warn of the mission that it has just created, while it slides away.
+	const mission = usePlateMission(vehicle.plate, { enabled: !isSubmitting && !isSubmitSuccessful });
 	if (!mission) {
 		return null;
 	}
-	const fields = listKnownFields(mission);
+	const changes = listKnownPlateChanges(mission, { member, vehicle });
 
 	function fillDetails() {
-		for (const [name, value] of [...fields, ["vehicle.plate", mission.vehicle.plate]]) {
+		for (const [name, value] of [...changes, ["vehicle.plate", mission.vehicle.plate]]) {
 			form.setValue(name, value);
 			form.clearErrors(name);
 		}
@@ -41,7 +33,7 @@ export function KnownPlate({ form }) {
 	return (
 		<>
 			{!isClosed(mission) && <OpenMissionNotice mission={mission} />}
-			{fields.some(([name, value]) => get({ member, vehicle }, name) !== value) && (
+			{changes.length > 0 && (
 				<RowGroup isInset>
 					<ListRow
 						icon="time-outline"
@@ -67,12 +59,8 @@ function OpenMissionNotice({ mission }) {
 	return (
 		<Notice
 			tone="warning"
-			title="This plate has an open mission"
-			message={joinDetails(
-				TYPE_LABELS[mission.type].label,
-				getStatusLabel(mission).label,
-				mission.reference,
-			)}
+			title="Already on a mission"
+			message={joinDetails(TYPE_LABELS[mission.type].label, getStatusLabel(mission).label)}
 			action={{
 				label: "Open",
 				"aria-label": `Open mission ${mission.reference}`,

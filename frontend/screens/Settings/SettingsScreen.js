@@ -40,7 +40,7 @@ export function SettingsScreen({ navigation }) {
 						icon="cash-outline"
 						tone="success"
 						title="My collections"
-						subtitle="Cash to hand in, today and this week"
+						subtitle="Cash to hand in"
 						onPress={() => navigation.navigate("Collections")}
 					/>
 					{user.role === "admin" && (
