@@ -1,4 +1,9 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import {
+	BottomSheetBackdrop,
+	BottomSheetFlatList,
+	BottomSheetModal,
+	BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
 import { useCallback, useEffect, useRef } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,14 +18,24 @@ const ANIMATION_CONFIG = { duration: 240 };
  * A bottom sheet as tall as its content. `onClose` is called when the user dismisses it, and must
  * set `isOpen` to false. The children mount on each opening, in a portal: they see the app's
  * providers but not the navigator or the screen's contexts. State that an input edits belongs in a
- * child, since props cross the portal one render late.
+ * child, since props cross the portal one render late. Rows that can be many go in `listProps`,
+ * the props of a virtualised FlatList below the children.
  */
 export function Sheet({ isOpen, ...sheetProps }) {
 	return isOpen ? <OpenSheet {...sheetProps} /> : null;
 }
 
 // Unmounting the modal slides it out with its last content, so callers can clear their data at once.
-function OpenSheet({ onClose, title, subtitle, icon, tone, isDismissible = true, children }) {
+function OpenSheet({
+	onClose,
+	title,
+	subtitle,
+	icon,
+	tone,
+	isDismissible = true,
+	listProps,
+	children,
+}) {
 	const { colors } = useTheme();
 	const insets = useSafeAreaInsets();
 	const modalRef = useRef(null);
@@ -76,6 +91,28 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, isDismissible = true,
 		[colors, isDismissible],
 	);
 
+	const dialogProps = {
+		role: "dialog",
+		"aria-modal": true,
+		"aria-label": title,
+		onAccessibilityEscape: requestClose,
+	};
+	const padding = [styles.padding, { paddingBottom: insets.bottom + SPACING.lg }];
+	const content = (
+		<View style={styles.content}>
+			<View style={styles.header}>
+				{icon && <IconTile icon={icon} tone={tone} size={44} />}
+				<View style={styles.titles}>
+					<Text variant="title" role="heading">
+						{title}
+					</Text>
+					{subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+				</View>
+			</View>
+			{children}
+		</View>
+	);
+
 	return (
 		<BottomSheetModal
 			ref={modalRef}
@@ -99,26 +136,22 @@ function OpenSheet({ onClose, title, subtitle, icon, tone, isDismissible = true,
 			onChange={handleChange}
 			onDismiss={handleDismiss}
 		>
-			<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-				<View
-					role="dialog"
-					aria-modal
-					aria-label={title}
-					onAccessibilityEscape={requestClose}
-					style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-				>
-					<View style={styles.header}>
-						{icon && <IconTile icon={icon} tone={tone} size={44} />}
-						<View style={styles.titles}>
-							<Text variant="title" role="heading">
-								{title}
-							</Text>
-							{subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-						</View>
+			{listProps ? (
+				<BottomSheetFlatList
+					{...dialogProps}
+					{...listProps}
+					windowSize={5}
+					ListHeaderComponent={content}
+					ListHeaderComponentStyle={styles.listHeader}
+					contentContainerStyle={StyleSheet.flatten(padding)}
+				/>
+			) : (
+				<BottomSheetScrollView keyboardShouldPersistTaps="handled">
+					<View {...dialogProps} style={padding}>
+						{content}
 					</View>
-					{children}
-				</View>
-			</BottomSheetScrollView>
+				</BottomSheetScrollView>
+			)}
 		</BottomSheetModal>
 	);
 }
@@ -135,7 +168,9 @@ const styles = StyleSheet.create({
 	},
 	handle: { width: 40, height: 5, opacity: 0.4 },
 	hiddenHandle: { opacity: 0 },
-	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+	content: { gap: SPACING.md },
+	listHeader: { marginBottom: SPACING.md },
+	padding: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 	header: { flexDirection: "row", alignItems: "center", gap: SPACING.md, marginBottom: SPACING.xs },
 	titles: { flex: 1 },
 });

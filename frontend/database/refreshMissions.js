@@ -1,5 +1,6 @@
 import { buildMissionView, getListPosition, summarizeMission } from "../domain/missionView.js";
 import { isClosed } from "../domain/status.js";
+import { groupBy } from "../utils/groupBy.js";
 import { getStoredMissions, markMissionsRemoved, upsertMission } from "./missions.js";
 import { listMissionOperations } from "./operations.js";
 import { saveOwnPayments } from "./ownPayments.js";
@@ -96,12 +97,5 @@ async function buildSettledView(connection, actor, sources, isRemoved) {
 }
 
 function groupByMission(items) {
-	const groups = new Map();
-	for (const item of items) {
-		if (!groups.has(item.missionId)) {
-			groups.set(item.missionId, []);
-		}
-		groups.get(item.missionId).push(item);
-	}
-	return groups;
+	return groupBy(items, (item) => item.missionId);
 }

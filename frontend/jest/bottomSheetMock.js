@@ -1,5 +1,8 @@
 import { useImperativeHandle, useRef, useState } from "react";
 
+// The published mock is a FlatList, whose timer updates state outside act().
+export { FlashList as BottomSheetFlatList } from "@shopify/flash-list";
+
 /** The published mock renders a modal's content even while it is dismissed; this one does not. */
 export function BottomSheetModal({ ref, children, footerComponent: Footer, onDismiss }) {
 	const [isPresented, setIsPresented] = useState(false);

@@ -2,11 +2,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/Avatar.js";
 import { Chip } from "../../components/Chip.js";
+import { Divider } from "../../components/Divider.js";
 import { ErrorState } from "../../components/EmptyState.js";
 import { Icon } from "../../components/Icon.js";
 import { IconButton } from "../../components/IconButton.js";
 import { ListRow } from "../../components/ListRow.js";
-import { RowList } from "../../components/RowGroup.js";
 import { Sheet } from "../../components/Sheet.js";
 import { SkeletonCards } from "../../components/Skeleton.js";
 import { AVAILABILITY_LABELS } from "../../domain/labels.js";
@@ -38,46 +38,58 @@ export function TechnicianFilter({ technician, onChange }) {
 			{technician && (
 				<IconButton icon="close" label="Clear the filter" onPress={() => onChange(null)} />
 			)}
-			<Sheet isOpen={isOpen} title="Show missions of" onClose={() => setIsOpen(false)}>
-				<TechnicianOptions selectedId={technician?.id} onSelect={select} />
-			</Sheet>
+			{isOpen && (
+				<FilterSheet
+					selectedId={technician?.id}
+					onSelect={select}
+					onClose={() => setIsOpen(false)}
+				/>
+			)}
 		</View>
 	);
 }
 
-function TechnicianOptions({ selectedId, onSelect }) {
+function FilterSheet({ selectedId, onSelect, onClose }) {
 	const { data: technicians, error, refetch } = useTechnicians();
-	if (!technicians) {
-		return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards count={1} />;
-	}
 
-	function getOptionProps(option) {
+	function renderOption({ item: option }) {
 		const isSelected = option?.id === selectedId;
-		return {
+		const rowProps = {
 			role: "radio",
 			"aria-checked": isSelected,
 			hasChevron: false,
 			trailing: isSelected && <Icon name="checkmark-circle" tone="info" size={24} />,
 			onPress: () => onSelect(option),
 		};
+		if (!option) {
+			return <ListRow icon="people" title={UNFILTERED_LABEL} {...rowProps} />;
+		}
+		const { label, tone } = AVAILABILITY_LABELS[option.availability];
+		return (
+			<ListRow
+				leading={<Avatar name={option.displayName} statusTone={tone} />}
+				title={option.displayName}
+				subtitle={label}
+				{...rowProps}
+			/>
+		);
 	}
 
 	return (
-		<RowList>
-			<ListRow icon="people" title={UNFILTERED_LABEL} {...getOptionProps(null)} />
-			{technicians.map((option) => {
-				const { label, tone } = AVAILABILITY_LABELS[option.availability];
-				return (
-					<ListRow
-						key={option.id}
-						leading={<Avatar name={option.displayName} statusTone={tone} />}
-						title={option.displayName}
-						subtitle={label}
-						{...getOptionProps(option)}
-					/>
-				);
-			})}
-		</RowList>
+		<Sheet
+			isOpen
+			title="Show missions of"
+			listProps={{
+				data: technicians ? [null, ...technicians] : [],
+				keyExtractor: (option) => option?.id ?? UNFILTERED_LABEL,
+				renderItem: renderOption,
+				ItemSeparatorComponent: Divider,
+			}}
+			onClose={onClose}
+		>
+			{!technicians &&
+				(error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards count={1} />)}
+		</Sheet>
 	);
 }
 

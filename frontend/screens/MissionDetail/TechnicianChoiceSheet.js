@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { ConfirmSheet } from "../../components/ConfirmSheet.js";
 import { EmptyState, ErrorState } from "../../components/EmptyState.js";
+import { getGroupedListProps } from "../../components/GroupedList.js";
 import { RowGroup } from "../../components/RowGroup.js";
 import { Sheet } from "../../components/Sheet.js";
 import { SkeletonCards } from "../../components/Skeleton.js";
@@ -10,7 +11,7 @@ import { getNextStop } from "../../domain/status.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useTechnicians } from "../../hooks/useTechnicians.js";
 import { joinDetails } from "../../utils/text.js";
-import { TechnicianGroups } from "../shared/TechnicianGroups.js";
+import { groupTechnicians } from "../shared/technicianGroups.js";
 import { TechnicianRow } from "../shared/TechnicianRow.js";
 
 /**
@@ -30,7 +31,7 @@ export function TechnicianChoiceSheet({
 	const { showToast } = useToast();
 	const [choice, setChoice] = useState(null);
 	const query = useTechnicians({ stop: getNextStop(mission) });
-	const candidates = query.data?.filter(isCandidate);
+	const candidates = query.isSuccess ? query.data.filter(isCandidate) : [];
 	const subtitle = joinDetails(mission.reference, mission.vehicle.plate);
 	const confirm = useAction((reason) => onConfirm(choice, reason).then(onClose), {
 		onError(error) {
@@ -46,14 +47,18 @@ export function TechnicianChoiceSheet({
 
 	return (
 		<>
-			<Sheet isOpen={!choice} icon={icon} title={title} subtitle={subtitle} onClose={onClose}>
+			<Sheet
+				isOpen={!choice}
+				icon={icon}
+				title={title}
+				subtitle={subtitle}
+				listProps={getGroupedListProps(groupTechnicians(candidates, setChoice), { isInset: true })}
+				onClose={onClose}
+			>
 				{query.isPending && <SkeletonCards count={2} />}
 				{query.isError && <ErrorState error={query.error} onRetry={query.refetch} />}
 				{query.isSuccess && candidates.length === 0 && (
 					<EmptyState icon="people-outline" {...emptyState} />
-				)}
-				{query.isSuccess && (
-					<TechnicianGroups technicians={candidates} isInset onSelect={setChoice} />
 				)}
 			</Sheet>
 			{choice && (

@@ -1,3 +1,4 @@
+import { groupBy } from "../../utils/groupBy.js";
 import { joinDetails } from "../../utils/text.js";
 
 function addLabel(label, count, rows) {
@@ -8,16 +9,16 @@ function addLabel(label, count, rows) {
 export function buildQueueRows(items) {
 	const rejectedItems = items.filter((item) => item.state === "rejected");
 	const pendingItems = items.filter((item) => item.state !== "rejected");
-	const missionIds = [...new Set(pendingItems.map((item) => item.missionId))];
+	const pendingGroups = groupBy(pendingItems, (item) => item.missionId);
 	const attentionRows = rejectedItems.map((item) => ({
 		type: "attention",
 		key: getItemKey(item),
 		item,
 	}));
-	const pendingRows = missionIds.map((missionId) => ({
+	const pendingRows = [...pendingGroups].map(([missionId, missionItems]) => ({
 		type: "pending",
 		key: missionId ?? "account",
-		items: pendingItems.filter((item) => item.missionId === missionId),
+		items: missionItems,
 	}));
 	return [
 		...addLabel("Needs attention", rejectedItems.length, attentionRows),

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { EmptyState, ErrorState } from "../../components/EmptyState.js";
+import { GroupedList } from "../../components/GroupedList.js";
 import { Notice } from "../../components/Notice.js";
 import { Screen } from "../../components/Screen.js";
 import { ScreenHeader } from "../../components/ScreenHeader.js";
@@ -9,7 +10,7 @@ import { SkeletonCards } from "../../components/Skeleton.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useIsOnline } from "../../hooks/useSyncStatus.js";
 import { useTechnicians } from "../../hooks/useTechnicians.js";
-import { TechnicianGroups } from "../shared/TechnicianGroups.js";
+import { groupTechnicians } from "../shared/technicianGroups.js";
 import { TechnicianMap } from "./TechnicianMap.js";
 import { TechnicianSheet } from "./TechnicianSheet.js";
 
@@ -26,7 +27,6 @@ export function TechniciansScreen({ navigation }) {
 	const [selectedId, setSelectedId] = useState(null);
 	const selected = technicians.find(({ id }) => id === selectedId);
 	const hasTechnicians = technicians.length > 0;
-	const isMapShown = hasTechnicians && view === "map";
 	const selectTechnician = ({ id }) => setSelectedId(id);
 
 	function openMission(missionId) {
@@ -36,7 +36,7 @@ export function TechniciansScreen({ navigation }) {
 
 	return (
 		<Screen
-			isScrollable={!isMapShown}
+			isScrollable={!hasTechnicians}
 			header={
 				<ScreenHeader title="Technicians" subtitle={summarizeAvailability(technicians)}>
 					{map.isAvailable && hasTechnicians && (
@@ -59,7 +59,7 @@ export function TechniciansScreen({ navigation }) {
 					icon="cloud-offline-outline"
 					message="Not updating, so this may be out of date."
 					action={{ label: "Retry", onPress: refetch }}
-					style={isMapShown && styles.edgeToEdge}
+					style={styles.edgeToEdge}
 				/>
 			)}
 			{!isPending && !error && !hasTechnicians && (
@@ -69,10 +69,11 @@ export function TechniciansScreen({ navigation }) {
 					message="An administrator can invite them from Settings."
 				/>
 			)}
-			{isMapShown ? (
+			{hasTechnicians && view === "map" && (
 				<TechnicianMap technicians={technicians} onSelect={selectTechnician} />
-			) : (
-				<TechnicianGroups technicians={technicians} onSelect={selectTechnician} />
+			)}
+			{hasTechnicians && view === "list" && (
+				<GroupedList groups={groupTechnicians(technicians, selectTechnician)} />
 			)}
 			{selected && (
 				<TechnicianSheet

@@ -1,19 +1,21 @@
 import { useState } from "react";
-import { RefreshControl } from "react-native";
+import { RefreshControl, StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/Avatar.js";
 import { Badge } from "../../components/Badge.js";
 import { Button } from "../../components/Button.js";
 import { ErrorState } from "../../components/EmptyState.js";
+import { GroupedList } from "../../components/GroupedList.js";
 import { ListRow } from "../../components/ListRow.js";
-import { RowGroup } from "../../components/RowGroup.js";
 import { Screen } from "../../components/Screen.js";
 import { SkeletonCards } from "../../components/Skeleton.js";
+import { Text } from "../../components/Text.js";
 import { useSession } from "../../context/SessionContext.js";
 import { ROLE_LABELS } from "../../domain/labels.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useServerNow } from "../../hooks/useNow.js";
 import { useIsOnline } from "../../hooks/useSyncStatus.js";
 import { useUsers } from "../../hooks/useUsers.js";
+import { SPACING } from "../../theme/tokens.js";
 import { formatCount, joinDetails } from "../../utils/text.js";
 import { OfflineSettingsNotice } from "../shared/SettingsState.js";
 import { InvitationRow } from "./InvitationRow.js";
@@ -25,14 +27,14 @@ export function UsersScreen({ navigation }) {
 	const { data, error, refetch } = useUsers();
 	const refresh = useAction(() => refetch({ throwOnError: true }));
 	const [isInviting, setIsInviting] = useState(false);
+	const refreshControl = <RefreshControl refreshing={refresh.isRunning} onRefresh={refresh.run} />;
 
 	return (
 		<Screen
 			title="Users"
 			subtitle={company.name}
-			scrollProps={{
-				refreshControl: <RefreshControl refreshing={refresh.isRunning} onRefresh={refresh.run} />,
-			}}
+			isScrollable={!data}
+			scrollProps={{ refreshControl }}
 			footer={
 				data && (
 					<Button
@@ -48,6 +50,7 @@ export function UsersScreen({ navigation }) {
 				<UserLists
 					{...data}
 					isOffline={isOffline}
+					refreshControl={refreshControl}
 					onOpenUser={(userId) => navigation.navigate("UserDetail", { userId })}
 				/>
 			)}
@@ -60,43 +63,43 @@ export function UsersScreen({ navigation }) {
 	);
 }
 
-function UserLists({ users, invitations, isOffline, onOpenUser }) {
+function createGroup(title, items, renderItem) {
+	return { title, trailing: String(items.length), items, renderItem };
+}
+
+function UserLists({ users, invitations, isOffline, refreshControl, onOpenUser }) {
 	const nowMs = useServerNow();
 	const activeUsers = users.filter((user) => user.isActive);
 	const deactivatedUsers = users.filter((user) => !user.isActive);
 	const isAlone = users.length + invitations.length === 1;
-	const renderUser = (user) => (
-		<UserRow key={user.id} user={user} onPress={() => onOpenUser(user.id)} />
+	const renderUser = (user) => <UserRow user={user} onPress={() => onOpenUser(user.id)} />;
+	const renderInvitation = (invitation) => (
+		<InvitationRow invitation={invitation} nowMs={nowMs} isDisabled={isOffline} />
 	);
 
 	return (
-		<>
-			{isOffline && <OfflineSettingsNotice />}
-			{invitations.length > 0 && (
-				<RowGroup title="Invited" trailing={String(invitations.length)}>
-					{invitations.map((invitation) => (
-						<InvitationRow
-							key={invitation.id}
-							invitation={invitation}
-							nowMs={nowMs}
-							isDisabled={isOffline}
-						/>
-					))}
-				</RowGroup>
-			)}
-			<RowGroup
-				title="Active"
-				trailing={String(activeUsers.length)}
-				note={isAlone && "It’s just you so far. Invite your technicians and dispatchers."}
-			>
-				{activeUsers.map(renderUser)}
-			</RowGroup>
-			{deactivatedUsers.length > 0 && (
-				<RowGroup title="Deactivated" trailing={String(deactivatedUsers.length)}>
-					{deactivatedUsers.map(renderUser)}
-				</RowGroup>
-			)}
-		</>
+		<GroupedList
+			groups={[
+				createGroup("Invited", invitations, renderInvitation),
+				createGroup("Active", activeUsers, renderUser),
+				createGroup("Deactivated", deactivatedUsers, renderUser),
+			]}
+			refreshControl={refreshControl}
+			ListHeaderComponent={
+				isOffline ? (
+					<View style={styles.notice}>
+						<OfflineSettingsNotice />
+					</View>
+				) : null
+			}
+			ListFooterComponent={
+				isAlone ? (
+					<Text variant="secondary">
+						It’s just you so far. Invite your technicians and dispatchers.
+					</Text>
+				) : null
+			}
+		/>
 	);
 }
 
@@ -116,3 +119,7 @@ function UserRow({ user, onPress }) {
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	notice: { paddingBottom: SPACING.md },
+});
