@@ -1,8 +1,9 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { useTheme } from "../context/ThemeContext.js";
 
 /** A decorative Ionicon, hidden from screen readers. `color` overrides `tone`. */
-export function Icon({ name, size = 20, tone, color, style }) {
+export const Icon = memo(function Icon({ name, size = 20, tone, color, style }) {
 	const { colors, tones } = useTheme();
 	return (
 		<Ionicons
@@ -13,4 +14,4 @@ export function Icon({ name, size = 20, tone, color, style }) {
 			style={style}
 		/>
 	);
-}
+});

@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../context/ThemeContext.js";
 import { Icon } from "./Icon.js";
 
-export function IconTile({ icon, tone = "info", size = 40, style }) {
+export const IconTile = memo(function IconTile({ icon, tone = "info", size = 40, style }) {
 	const { tones } = useTheme();
 	return (
 		<View
@@ -15,7 +16,7 @@ export function IconTile({ icon, tone = "info", size = 40, style }) {
 			<Icon name={icon} tone={tone} size={size / 2} />
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	tile: { alignItems: "center", justifyContent: "center" },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText } from "react-native";
 import { useTheme } from "../context/ThemeContext.js";
 import { TYPOGRAPHY } from "../theme/tokens.js";
@@ -5,7 +6,7 @@ import { TYPOGRAPHY } from "../theme/tokens.js";
 const MUTED_VARIANTS = ["secondary", "section"];
 
 /** `variant` is a key of TYPOGRAPHY. `tone` is a theme tone, and `color` overrides it. */
-export function Text({ variant = "body", tone, color, style, ...textProps }) {
+export const Text = memo(function Text({ variant = "body", tone, color, style, ...textProps }) {
 	const { colors, tones } = useTheme();
 	const defaultColor = MUTED_VARIANTS.includes(variant) ? colors.muted : colors.text;
 	return (
@@ -14,4 +15,4 @@ export function Text({ variant = "body", tone, color, style, ...textProps }) {
 			{...textProps}
 		/>
 	);
-}
+});

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useUserServices } from "../context/SessionContext.js";
-import { useLocalQuery } from "./useLocalQuery.js";
+import { useFocusedLocalQuery, useLocalQuery } from "./useLocalQuery.js";
 
 const PAGE_SIZE = 30;
 
@@ -10,7 +10,7 @@ export function useMissionList({ tab, assigneeId = null }) {
 	const listKey = `${tab}/${assigneeId}`;
 	const [range, setRange] = useState({ listKey, limit: PAGE_SIZE });
 	const limit = range.listKey === listKey ? range.limit : PAGE_SIZE;
-	const query = useLocalQuery(
+	const query = useFocusedLocalQuery(
 		["missions", listKey, limit],
 		() => missions.list({ tab, assigneeId, limit }),
 		{ placeholderData: (previous) => (limit > PAGE_SIZE ? previous : undefined) },
@@ -18,7 +18,8 @@ export function useMissionList({ tab, assigneeId = null }) {
 
 	function loadMore() {
 		if (query.data?.length === limit) {
-			setRange({ listKey, limit: limit + PAGE_SIZE });
+			// Each read starts from the first row, so doubling keeps a scroll to the end linear.
+			setRange({ listKey, limit: limit * 2 });
 		}
 	}
 
@@ -34,9 +35,13 @@ export function useMissionList({ tab, assigneeId = null }) {
 /** Returns `{todo, inProgress, done}`, or undefined while loading. */
 export function useTabCounts({ assigneeId = null } = {}) {
 	const { missions } = useUserServices();
-	return useLocalQuery(["tabCounts", assigneeId], () => missions.countByTab({ assigneeId }), {
-		placeholderData: (previous) => previous,
-	}).data;
+	return useFocusedLocalQuery(
+		["tabCounts", assigneeId],
+		() => missions.countByTab({ assigneeId }),
+		{
+			placeholderData: (previous) => previous,
+		},
+	).data;
 }
 
 /** Returns the summaries of the user's missions whose cancellation they have not acknowledged. */

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { Screen } from "../../components/Screen.js";
 import { useSession } from "../../context/SessionContext.js";
 import { useTabCounts } from "../../hooks/useMissionList.js";
@@ -16,6 +16,7 @@ export function DashboardScreen({ navigation }) {
 	const technician = isDispatcher ? selectedTechnician : null;
 	const counts = useTabCounts({ assigneeId: technician?.id });
 	const [tab, setTab] = useSelectedTab(counts);
+	const showInProgress = useCallback(() => setTab("inProgress"), [setTab]);
 
 	function createMission() {
 		// A dispatcher's new mission waits for its technician; a technician's is already accepted.
@@ -43,7 +44,7 @@ export function DashboardScreen({ navigation }) {
 					)
 				}
 				onCreate={createMission}
-				onAccepted={() => setTab("inProgress")}
+				onAccepted={showInProgress}
 			/>
 			<CreateButton onPress={createMission} />
 		</Screen>

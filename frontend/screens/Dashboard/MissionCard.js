@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { StatusBadge } from "../../components/Badge.js";
 import { Card } from "../../components/Card.js";
@@ -10,14 +11,16 @@ import { Text } from "../../components/Text.js";
 import { useSession } from "../../context/SessionContext.js";
 import { TYPE_LABELS } from "../../domain/labels.js";
 import { getNextStop, getProgress, getTab } from "../../domain/status.js";
+import { useServerNow } from "../../hooks/useNow.js";
 import { SPACING } from "../../theme/tokens.js";
 import { formatAge } from "../../utils/time.js";
 import { getCardNotes } from "./cardNotes.js";
 import { MissionAnswer } from "./MissionAnswer.js";
 
-export function MissionCard({ mission, nowMs, onAccepted }) {
+export const MissionCard = memo(function MissionCard({ mission, onAccepted }) {
 	const navigation = useNavigation();
 	const session = useSession();
+	const nowMs = useServerNow();
 	const type = TYPE_LABELS[mission.type];
 	const tab = getTab(mission, session.user.id);
 
@@ -70,7 +73,7 @@ export function MissionCard({ mission, nowMs, onAccepted }) {
 			<MissionAnswer key={mission.id} mission={mission} onAccepted={onAccepted} />
 		</Card>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	card: { gap: 0, padding: 0 },

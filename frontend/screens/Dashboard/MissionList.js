@@ -5,7 +5,6 @@ import { ErrorState } from "../../components/EmptyState.js";
 import { SkeletonCards } from "../../components/Skeleton.js";
 import { useTheme } from "../../context/ThemeContext.js";
 import { useMissionList } from "../../hooks/useMissionList.js";
-import { useServerNow } from "../../hooks/useNow.js";
 import { useSyncNow } from "../../hooks/useSyncNow.js";
 import { SPACING } from "../../theme/tokens.js";
 import { CREATE_BUTTON_CLEARANCE } from "./CreateButton.js";
@@ -15,7 +14,6 @@ import { MissionCard } from "./MissionCard.js";
 export function MissionList({ tab, technician, counts, header, onCreate, onAccepted }) {
 	const { colors } = useTheme();
 	const insets = useSafeAreaInsets();
-	const nowMs = useServerNow();
 	const syncNow = useSyncNow();
 	const { missions, loadMore, isLoading, error, refetch } = useMissionList({
 		tab,
@@ -61,7 +59,7 @@ export function MissionList({ tab, technician, counts, header, onCreate, onAccep
 			keyExtractor={(mission) => mission.id}
 			renderItem={({ item }) => (
 				<View style={styles.item}>
-					<MissionCard mission={item} nowMs={nowMs} onAccepted={onAccepted} />
+					<MissionCard mission={item} onAccepted={onAccepted} />
 				</View>
 			)}
 			ListHeaderComponent={header}

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { StatusBadge } from "../../components/Badge.js";
 import { MissionFallback } from "../../components/MissionFallback.js";
 import { Screen } from "../../components/Screen.js";
@@ -10,21 +10,14 @@ import { getPermissions } from "../../domain/permissions.js";
 import { useJourney } from "../../hooks/useJourney.js";
 import { useMission } from "../../hooks/useMission.js";
 import { joinDetails } from "../../utils/text.js";
-import { RepairLink } from "../LinkedTow/RepairLink.js";
 import { TowOffer } from "../LinkedTow/TowOffer.js";
 import { ArrivalSheet } from "./ArrivalSheet.js";
-import { DetailsSection } from "./DetailsSection.js";
-import { DocumentsSection } from "./DocumentsSection.js";
 import { DropOffCard } from "./DropOffCard.js";
-import { LivePageRow } from "./LivePageRow.js";
 import { MissionMap } from "./MissionMap.js";
 import { MissionNotices } from "./MissionNotices.js";
-import { MoreActions } from "./MoreActions.js";
+import { MissionRecord } from "./MissionRecord.js";
 import { NextStopCard } from "./NextStopCard.js";
-import { PaymentsSection } from "./PaymentsSection.js";
 import { StepActions } from "./StepActions.js";
-import { TasksCard } from "./TasksCard.js";
-import { TimelineCard } from "./TimelineCard.js";
 import { TransferNotice } from "./TransferNotice.js";
 
 export function MissionDetailScreen({ route }) {
@@ -38,10 +31,12 @@ export function MissionDetailScreen({ route }) {
 
 function MissionDetail({ mission }) {
 	const permissions = getPermissions(mission, useSession());
+	// A new status and its buttons are drawn first, and the rest follows without blocking a tap.
+	const deferredMission = useDeferredValue(mission);
 	const journey = useJourney(mission);
 	const isFocused = useIsFocused();
 	const [isArrivalDismissed, setIsArrivalDismissed] = useState(false);
-	const unconfirmedPickup = findUnconfirmedPickup(mission);
+	const unconfirmedPickup = findUnconfirmedPickup(deferredMission);
 	const scrollRef = useRef(null);
 	const hasProblem = mission.problemReportedAt !== null;
 
@@ -73,14 +68,7 @@ function MissionDetail({ mission }) {
 			)}
 			<DropOffCard mission={mission} canResend={permissions.canResend} />
 			<NextStopCard mission={mission} journey={journey} />
-			<TasksCard mission={mission} canRecord={permissions.canRecord} />
-			{mission.repairMissionId && <RepairLink repairId={mission.repairMissionId} />}
-			{permissions.canShareLivePage && <LivePageRow mission={mission} />}
-			<PaymentsSection mission={mission} />
-			<DocumentsSection mission={mission} canResend={permissions.canResend} />
-			<TimelineCard mission={mission} />
-			<DetailsSection mission={mission} canEdit={permissions.canEdit} />
-			<MoreActions mission={mission} permissions={permissions} />
+			<MissionRecord mission={deferredMission} />
 			{unconfirmedPickup && isFocused && !isArrivalDismissed && (
 				<ArrivalSheet
 					mission={mission}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "../../components/Card.js";
 import { Icon } from "../../components/Icon.js";
@@ -28,7 +29,7 @@ export function TimelineCard({ mission }) {
 	);
 }
 
-function TimelineRow({ title, detail, icon, tone, time, isLast }) {
+const TimelineRow = memo(function TimelineRow({ title, detail, icon, tone, time, isLast }) {
 	const { colors, tones } = useTheme();
 	return (
 		<View accessible role="listitem" style={styles.row}>
@@ -49,7 +50,7 @@ function TimelineRow({ title, detail, icon, tone, time, isLast }) {
 			</View>
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", gap: SPACING.md },
