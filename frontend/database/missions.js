@@ -145,7 +145,7 @@ export async function listMissionIdsAbsentFromReset(connection) {
 export async function listExpiredMissionIds(connection, closedBeforeMs) {
 	const rows = await connection.all(
 		`SELECT id FROM missions WHERE is_removed = 1
-		UNION SELECT id FROM missions WHERE closed_at < ?
+		UNION SELECT id FROM missions INDEXED BY missions_by_closing WHERE closed_at < ?
 		EXCEPT SELECT mission_id FROM sync_ops
 		EXCEPT SELECT mission_id FROM uploads WHERE state != 'uploaded'
 		EXCEPT SELECT tow.id FROM missions AS tow INDEXED BY missions_by_repair
