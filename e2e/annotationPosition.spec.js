@@ -77,7 +77,7 @@ test.describe("a 4000×3000 photo with EXIF orientation 6", () => {
 		await finishMission(page);
 
 		const message = await inbox.waitForMessage(mission.member.email, /report/i);
-		const shapes = await listPdfShapes(await inbox.downloadAttachment(message));
+		const shapes = await listPdfShapes(page, await inbox.downloadAttachment(message));
 		const photo = shapes.find(({ width, height }) => height > width);
 		const arrow = shapes.find(({ strokeColor }) => strokeColor === INK_COLORS.red);
 		expect(arrow.pageNumber).toBe(photo.pageNumber);

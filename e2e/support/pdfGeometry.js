@@ -1,4 +1,26 @@
-import { getDocumentProxy, getResolvedPDFJS } from "unpdf";
+import { readFile } from "node:fs/promises";
+import { getResolvedPDFJS } from "unpdf";
+
+/** Runs in `page`, because pdf.js decodes fonts with ArrayBuffer methods that Node 20 lacks. */
+async function readOperatorLists(page, bytes) {
+	const source = await readFile(new URL(import.meta.resolve("unpdf/pdfjs")), "utf8");
+	return page.evaluate(
+		async ([moduleSource, base64]) => {
+			const blob = new Blob([moduleSource], { type: "text/javascript" });
+			const { getDocument } = await import(URL.createObjectURL(blob));
+			const pdf = await getDocument({ data: atob(base64) }).promise;
+			const operatorLists = [];
+			for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
+				const pdfPage = await pdf.getPage(pageNumber);
+				const { fnArray, argsArray } = await pdfPage.getOperatorList();
+				const { transform } = pdfPage.getViewport({ scale: 1 });
+				operatorLists.push({ pageNumber, transform, fnArray, argsArray });
+			}
+			return operatorLists;
+		},
+		[source, bytes.toString("base64")],
+	);
+}
 
 function transformBox([left, top, right, bottom], [a, b, c, d, e, f]) {
 	const xValues = [a * left + c * top + e, a * right + c * bottom + e];
@@ -11,13 +33,10 @@ function transformBox([left, top, right, bottom], [a, b, c, d, e, f]) {
 	};
 }
 
-async function listPageShapes(page) {
-	const { OPS, Util } = await getResolvedPDFJS();
-	const { fnArray, argsArray } = await page.getOperatorList();
-	const { pageNumber } = page;
+function listPageShapes({ pageNumber, transform, fnArray, argsArray }, { OPS, Util }) {
 	const shapes = [];
 	const savedStates = [];
-	let state = { matrix: page.getViewport({ scale: 1 }).transform, strokeColor: null };
+	let state = { matrix: transform, strokeColor: null };
 
 	for (const [index, operator] of fnArray.entries()) {
 		const operands = argsArray[index];
@@ -44,13 +63,9 @@ async function listPageShapes(page) {
  * Returns the images (`width` and `height` in pixels) and stroked paths (`strokeColor`) of a PDF,
  * each with its `pageNumber` and its `box` in points from the page's top left corner.
  */
-export async function listPdfShapes(bytes) {
-	const pdf = await getDocumentProxy(new Uint8Array(bytes));
-	const shapes = [];
-	for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
-		shapes.push(...(await listPageShapes(await pdf.getPage(pageNumber))));
-	}
-	return shapes;
+export async function listPdfShapes(page, bytes) {
+	const pdfjs = await getResolvedPDFJS();
+	return (await readOperatorLists(page, bytes)).flatMap((list) => listPageShapes(list, pdfjs));
 }
 
 /** Returns the edges of `box` as fractions of the width and height of `frame`. */
