@@ -7,7 +7,10 @@ async function openUrl(url) {
 	try {
 		await openURL(url);
 	} catch (error) {
-		throw createCodedError("link_failed", error);
+		// iOS asks before it dials, and reports the answer "Cancel" as a failure.
+		if (Platform.OS !== "ios" || !url.startsWith("tel:")) {
+			throw createCodedError("link_failed", error);
+		}
 	}
 }
 

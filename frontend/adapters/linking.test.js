@@ -24,5 +24,11 @@ test("navigates by the escaped address when there are no coordinates", async () 
 
 test("reports that no app can open a URL", async () => {
 	openURL.mockRejectedValueOnce(new Error("No Activity found to handle Intent"));
-	await expect(linking.openUrl("tel:123")).rejects.toMatchObject({ code: "link_failed" });
+	await expect(linking.openUrl("geo:0,0")).rejects.toMatchObject({ code: "link_failed" });
+});
+
+test("treats a call that is cancelled at the iOS prompt as success", async () => {
+	openURL.mockRejectedValueOnce(new Error("Unable to open URL: tel:123"));
+	const errorCode = await linking.openUrl("tel:123").catch((error) => error.code);
+	expect(errorCode).toBe(Platform.select({ ios: undefined, android: "link_failed" }));
 });

@@ -1,18 +1,30 @@
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
 import { location } from "./location.js";
 
+jest.mock("expo-file-system", () => ({}));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-location", () => ({
 	Accuracy: {},
 	ActivityType: {},
+	getCurrentPositionAsync: jest.fn(async () => ({ coords: {}, timestamp: 0 })),
 	getForegroundPermissionsAsync: jest.fn(),
+	hasServicesEnabledAsync: jest.fn(async () => true),
 	hasStartedLocationUpdatesAsync: jest.fn(),
 	startLocationUpdatesAsync: jest.fn(),
 	stopLocationUpdatesAsync: jest.fn(),
 }));
 
-const [taskName, runTask] = defineTask.mock.lastCall;
+jest.useFakeTimers();
+
+const [taskName, executeTask] = defineTask.mock.lastCall;
+
+async function runTask(body) {
+	const result = executeTask(body);
+	await jest.runAllTimersAsync();
+	return result;
+}
 
 test.each([
 	["granted", true, "granted"],
@@ -48,6 +60,28 @@ test("tracks as a foreground service that does not pause", async () => {
 		taskName,
 		{ foregroundService: {}, pausesUpdatesAutomatically: false },
 	]);
+});
+
+test("keeps the task running on Android, so that due timers fire in the background", async () => {
+	const events = [];
+	setTimeout(() => events.push("timer"), 1000);
+
+	executeTask({ data: { locations: [] } }).then(() => events.push("task end"));
+	await jest.runAllTimersAsync();
+
+	expect(events[0]).toBe(Platform.select({ android: "timer", ios: "task end" }));
+});
+
+test("refuses to track while location services are off", async () => {
+	Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+	await expect(location.startTracking()).rejects.toMatchObject({ code: "location_unavailable" });
+});
+
+test.each([true, false])("passes canPrompt %s to the settings dialog option", async (canPrompt) => {
+	await location.getCurrent({ canPrompt });
+	expect(Location.getCurrentPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(
+		canPrompt,
+	);
 });
 
 test("does not stop a task that was never started", async () => {

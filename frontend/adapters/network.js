@@ -8,8 +8,16 @@ function isConnected(state) {
 
 export const network = {
 	isOnline: async () => isConnected(await getNetworkStateAsync()),
+	/** Reports a change of connection. Android also emits for each change of signal strength. */
 	subscribe(listener) {
-		const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
+		let previousKey = null;
+		const subscription = addNetworkStateListener((state) => {
+			const key = `${state.type} ${state.isConnected} ${state.isInternetReachable}`;
+			if (key !== previousKey) {
+				previousKey = key;
+				listener(isConnected(state));
+			}
+		});
 		return () => subscription.remove();
 	},
 };

@@ -11,19 +11,19 @@ export function createPositionService({ adapters: { location, clock } }) {
 	const position = createObservable(null);
 	let unsubscribe = null;
 
-	function getCurrentWithTimeout() {
+	function getCurrentWithTimeout(options) {
 		return new Promise((resolve) => {
 			const timerId = clock.setTimeout(() => resolve(null), LOCATE_TIMEOUT_MS);
 			location
-				.getCurrent()
+				.getCurrent(options)
 				.then(resolve, () => resolve(null))
 				.finally(() => clock.clearTimeout(timerId));
 		});
 	}
 
-	async function readPosition() {
+	async function readPosition(options) {
 		const reading =
-			(await getCurrentWithTimeout()) ?? (await location.getLastKnown(FALLBACK_AGE_MS));
+			(await getCurrentWithTimeout(options)) ?? (await location.getLastKnown(FALLBACK_AGE_MS));
 		if (reading) {
 			position.set(reading);
 		}
@@ -45,10 +45,10 @@ export function createPositionService({ adapters: { location, clock } }) {
 			const { lat = null, lng = null } = getRecent() ?? {};
 			return { at: new Date(clock.now()).toISOString(), lat, lng };
 		},
-		/** Reads the position if the permission is already granted. */
+		/** Reads the position if the permission is already granted, and shows no system prompt. */
 		async refresh() {
 			if ((await location.getPermission()) === "granted") {
-				await readPosition();
+				await readPosition({ canPrompt: false });
 			} else {
 				position.set(null);
 			}
@@ -59,7 +59,7 @@ export function createPositionService({ adapters: { location, clock } }) {
 			if (permission !== "granted") {
 				throw new AppError("location_refused", `location permission is ${permission}`);
 			}
-			const reading = await readPosition();
+			const reading = await readPosition({ canPrompt: true });
 			if (!reading) {
 				throw new AppError("location_unavailable", `no fix within ${LOCATE_TIMEOUT_MS} ms`);
 			}

@@ -33,7 +33,7 @@ export function createPositionReporter({ adapters: { clock, location }, socket, 
 			return;
 		}
 		sendPosition();
-		// Android runs no timer in the background, so with the socket down nothing else would poll.
+		// Android suspends timers in the background, so with the socket down the poll can be late.
 		if (unsentPosition && hasElapsed(lastPollMs, FALLBACK_POLL_INTERVAL_MS)) {
 			lastPollMs = clock.now();
 			sync.requestCycle();

@@ -12,7 +12,7 @@ import { DOCUMENT_LABELS } from "../../domain/labels.js";
 import { useAction } from "../../hooks/useAction.js";
 import { useIsOnline } from "../../hooks/useSyncStatus.js";
 import { useTapGuard } from "../../hooks/useTapGuard.js";
-import { formatCount, getFirstName } from "../../utils/text.js";
+import { formatCount, getFirstName, joinDetails } from "../../utils/text.js";
 import { formatTime } from "../../utils/time.js";
 import { EmailFields, useEmailForm } from "./EmailFields.js";
 
@@ -44,7 +44,7 @@ function PdfRow({ document }) {
 	let state = { subtitle: "Making the PDF…", trailing: <ActivityIndicator color={colors.muted} /> };
 	if (isBuilt) {
 		state = {
-			subtitle: `PDF · ${formatCount(pageCount, "page")}`,
+			subtitle: joinDetails("PDF", pageCount && formatCount(pageCount, "page")),
 			trailing: <Button variant="text" label="View" onPress={view.run} />,
 		};
 	} else if (error) {
