@@ -4,15 +4,16 @@ import { RADIUS, SPACING, TONE_ICONS } from "../theme/tokens.js";
 import { Button } from "./Button.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
+import { useAnnouncement } from "./useAnnouncement.js";
 
 /** A tinted inline banner. `action` is `{label, onPress}`, or any other Button props. */
 export function Notice({ message, title, tone = "info", icon = TONE_ICONS[tone], action, style }) {
 	const { colors, tones } = useTheme();
 	const backgroundColor = tone === "neutral" ? colors.track : tones[tone].tint;
+	useAnnouncement(tone === "danger" && [title, message].filter(Boolean).join(". "));
 	return (
 		<View
 			role={tone === "danger" ? "alert" : undefined}
-			aria-live={tone === "danger" ? "assertive" : undefined}
 			style={[styles.notice, { backgroundColor }, style]}
 		>
 			<Icon name={icon} tone={tone} />

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useTheme } from "../context/ThemeContext.js";
 import { LIMITS } from "../domain/limits.js";
-import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from "../theme/tokens.js";
+import { MAX_FONT_SCALE, RADIUS, SIZES, SPACING, TYPOGRAPHY } from "../theme/tokens.js";
 import { FieldMessage } from "./FieldMessage.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
@@ -75,6 +75,7 @@ export function TextField({
 					readOnly={isDisabled}
 					multiline={multiline}
 					maxLength={multiline ? LIMITS.paragraphLength : LIMITS.lineLength}
+					maxFontSizeMultiplier={MAX_FONT_SCALE}
 					keyboardAppearance={isDark ? "dark" : "light"}
 					placeholderTextColor={colors.muted}
 					onFocus={handleFocus}

@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect, useMemo, useState } from "react";
 import { AccessibilityInfo, StyleSheet, Text } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SPACING, TONE_ICONS, TYPOGRAPHY } from "../theme/tokens.js";
+import { MAX_FONT_SCALE, RADIUS, SPACING, TONE_ICONS, TYPOGRAPHY } from "../theme/tokens.js";
 import { useTheme } from "./ThemeContext.js";
 
 const BASE_DURATION_MS = 2000;
@@ -61,7 +61,9 @@ function Toast({ message, tone }) {
 			]}
 		>
 			<Ionicons aria-hidden name={TONE_ICONS[tone]} size={22} color={tones[tone].color} />
-			<Text style={[styles.message, { color: colors.text }]}>{message}</Text>
+			<Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.message, { color: colors.text }]}>
+				{message}
+			</Text>
 		</Animated.View>
 	);
 }

@@ -5,6 +5,7 @@ import { createMissionRecord, receiveMission, scriptServer } from "../jest/dispa
 import "../jest/renderApp.js";
 import { createProblem } from "../jest/scriptedServer.js";
 import { startPhone } from "../jest/startPhone.js";
+import { createServices } from "../services/createServices.js";
 
 async function renderRoot(phone) {
 	render(<App services={phone.app} />);
@@ -60,4 +61,18 @@ test("opens the mission of a tapped notification once", async () => {
 	}
 
 	expect(screen.getAllByLabelText("Back", { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test("explains a failed start, and opens the dashboard on a retry", async () => {
+	const phone = await startPhone();
+	const adapters = phone.device.restart();
+	jest.spyOn(adapters.tokenStorage, "read").mockRejectedValueOnce(new Error("keychain is locked"));
+	phone.app = createServices(adapters);
+	await renderRoot(phone);
+	expect(screen.getByText("Layby couldn’t start")).toBeOnTheScreen();
+
+	fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+	await act(phone.settle);
+
+	expect(await screen.findByText("No missions yet")).toBeOnTheScreen();
 });

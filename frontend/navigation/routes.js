@@ -96,6 +96,8 @@ export const SIGNED_IN_ROUTES = [
 	{
 		name: "Technicians",
 		component: TechniciansScreen,
+		// A back swipe from mid-screen would take a drag of the map.
+		options: { fullScreenGestureEnabled: false },
 		isAllowed: (session) => session.isDispatcher,
 	},
 	{ name: "Settings", component: SettingsScreen },

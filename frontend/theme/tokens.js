@@ -23,7 +23,13 @@ export const TYPOGRAPHY = {
 	},
 };
 
-/** Text in a row of fixed controls stops growing here; other text follows the system size. */
+/**
+ * Text follows the system size up to the 200% of WCAG 1.4.4, which is also Android's maximum. At
+ * the 357% of iOS, a screen's header and pinned footer would leave no room for its body.
+ */
+export const MAX_FONT_SCALE = 2;
+
+/** Text in a row of fixed controls stops growing here. */
 export const COMPACT_FONT_SCALE = 1.3;
 
 export const TONE_ICONS = {

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-
 import { Button } from "../../components/Button.js";
 import { EmptyState } from "../../components/EmptyState.js";
 import { Text } from "../../components/Text.js";
+import { useAnnouncement } from "../../components/useAnnouncement.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { OVERLAY_COLORS } from "../../theme/colors.js";
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from "../../theme/tokens.js";
@@ -25,6 +26,7 @@ export function Viewfinder({
 	const CameraView = useServices().adapters.camera.View;
 	const isFocused = useIsFocused();
 	const { width } = useWindowDimensions();
+	useAnnouncement(`${title}. ${hint}`);
 
 	if (status === "failed") {
 		return (
@@ -61,7 +63,7 @@ export function Viewfinder({
 			</View>
 			<View style={styles.guide}>
 				{symbol}
-				<View accessible aria-live="polite" style={styles.texts}>
+				<View accessible style={styles.texts}>
 					<Text variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
 						{title}
 					</Text>

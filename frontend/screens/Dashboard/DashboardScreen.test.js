@@ -89,3 +89,16 @@ test("hides the dispatcher's controls when the module is off", async () => {
 	expect(queryButton("Technicians")).toBeNull();
 	expect(queryButton(/Filter by technician/)).toBeNull();
 });
+
+test("explains a list that cannot be read, and loads it on a retry", async () => {
+	const phone = await startPhone();
+	const list = jest.spyOn(phone.services.missions, "list");
+	list.mockRejectedValue(new Error("disk I/O error"));
+	await renderApp(phone, DashboardScreen);
+	expect(await screen.findByText("Couldn’t load your missions")).toBeOnTheScreen();
+
+	list.mockRestore();
+	await act(async () => fireEvent.press(queryButton("Try again")));
+
+	expect(await screen.findByText("No missions yet")).toBeOnTheScreen();
+});

@@ -8,8 +8,6 @@ import { useNow } from "../../hooks/useNow.js";
 import { useSyncStatus } from "../../hooks/useSyncStatus.js";
 import { SIZES, SPACING } from "../../theme/tokens.js";
 
-const BANNER_HEIGHT = 38;
-
 export function SyncBanner({ onPress }) {
 	const { tones } = useTheme();
 	const { label, icon, tone } = describeSyncStatus(useSyncStatus(), useNow());
@@ -17,7 +15,6 @@ export function SyncBanner({ onPress }) {
 		<PressableScale
 			accessibilityHint="Opens the sync queue"
 			pressedScale={1}
-			hitSlop={{ top: SIZES.touchTarget - BANNER_HEIGHT }}
 			onPress={onPress}
 			style={[styles.banner, { backgroundColor: tones[tone].tint }]}
 		>
@@ -35,7 +32,7 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACING.sm,
-		minHeight: BANNER_HEIGHT,
+		minHeight: SIZES.touchTarget,
 		paddingHorizontal: SPACING.lg,
 		paddingVertical: SPACING.xs,
 	},

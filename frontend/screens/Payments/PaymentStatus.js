@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Card } from "../../components/Card.js";
 import { IconTile } from "../../components/IconTile.js";
 import { Text } from "../../components/Text.js";
+import { useAnnouncement } from "../../components/useAnnouncement.js";
 import { useTheme } from "../../context/ThemeContext.js";
 import { formatPaymentAmount, getPaymentLabel } from "../../domain/payments.js";
 import { SPACING } from "../../theme/tokens.js";
@@ -68,13 +69,14 @@ export function PaymentStatus({ payment, stage }) {
 	const { tones } = useTheme();
 	const { title, message, isBusy } = describeStage(payment, stage);
 	const { icon, tone } = isBusy ? { icon: "card", tone: "info" } : getPaymentLabel(payment);
+	useAnnouncement(`${title}. ${message}`);
 	return (
 		<Card style={styles.card}>
 			<IconTile icon={icon} tone={tone} size={64} />
 			<Text variant="display" style={[styles.amount, stage === "voided" && styles.voidedAmount]}>
 				{formatPaymentAmount(payment)}
 			</Text>
-			<View aria-live="polite" style={styles.texts}>
+			<View style={styles.texts}>
 				<View style={styles.titleRow}>
 					{isBusy && <ActivityIndicator color={tones.info.color} />}
 					<Text variant="header" role="heading" tone={tone} style={styles.text}>
