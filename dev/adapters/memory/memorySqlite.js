@@ -1,6 +1,11 @@
 import initSqlJs from "sql.js";
 import { createSqliteConnection } from "../shared/sqliteConnection.js";
 
+// These keep sql.js away from its emulated file system, which is slower than the queries.
+const PRAGMAS = `
+	PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY;
+	PRAGMA temp_store = MEMORY; PRAGMA synchronous = OFF`;
+
 /** Databases that outlive their connections, as files do. */
 export function createMemorySqlite(switches) {
 	const databases = new Map();
@@ -15,9 +20,13 @@ export function createMemorySqlite(switches) {
 		async open(name) {
 			const { Database } = await initSqlJs();
 			if (!databases.has(name)) {
-				databases.set(name, new Database());
+				databases.set(name, new Database().run(PRAGMAS));
 			}
-			const connection = createSqliteConnection({ database: databases.get(name), switches });
+			const connection = createSqliteConnection({
+				database: databases.get(name),
+				switches,
+				statementCache: new Map(),
+			});
 			connections.push(connection);
 			return connection;
 		},

@@ -4,8 +4,11 @@ const READ_PATTERN = /^\s*(SELECT|EXPLAIN|WITH|PRAGMA \w+\s*$)/i;
 const BEGIN_PATTERN = /^\s*BEGIN\b/i;
 const END_PATTERN = /(^|;)\s*(COMMIT|ROLLBACK)\s*;?\s*$/i;
 
-/** Wraps a sql.js database. `persist` runs after each committed write, before the call resolves. */
-export function createSqliteConnection({ database, switches, persist = async () => {} }) {
+/**
+ * Wraps a sql.js database. `persist` runs after each committed write, before the call resolves.
+ * `statementCache` is a Map that keeps prepared statements, for a database that is never exported.
+ */
+export function createSqliteConnection({ database, switches, persist, statementCache }) {
 	let isInTransaction = false;
 	let hasUnsavedWrites = false;
 	let isClosed = false;
@@ -26,7 +29,7 @@ export function createSqliteConnection({ database, switches, persist = async () 
 		}
 		const result = runStatement();
 		isInTransaction = (isInTransaction || isBegin) && !isEnd;
-		if (hasUnsavedWrites && !isInTransaction) {
+		if (persist && hasUnsavedWrites && !isInTransaction) {
 			hasUnsavedWrites = false;
 			await persist();
 			// Exporting a sql.js database reopens it with the default pragmas.
@@ -36,7 +39,8 @@ export function createSqliteConnection({ database, switches, persist = async () 
 	}
 
 	function selectRows(sql, params) {
-		const statement = database.prepare(sql);
+		const statement = statementCache?.get(sql) ?? database.prepare(sql);
+		statementCache?.set(sql, statement);
 		try {
 			statement.bind(params);
 			const rows = [];
@@ -45,7 +49,11 @@ export function createSqliteConnection({ database, switches, persist = async () 
 			}
 			return rows;
 		} finally {
-			statement.free();
+			if (statementCache) {
+				statement.reset();
+			} else {
+				statement.free();
+			}
 		}
 	}
 
@@ -54,7 +62,10 @@ export function createSqliteConnection({ database, switches, persist = async () 
 	return {
 		exec: (sql) => execute(sql, () => void database.exec(sql)),
 		run: (sql, params = []) =>
-			execute(sql, () => ({ changes: database.run(sql, params).getRowsModified() })),
+			execute(sql, () => {
+				selectRows(sql, params);
+				return { changes: database.getRowsModified() };
+			}),
 		all: (sql, params = []) => execute(sql, () => selectRows(sql, params)),
 		async close() {
 			if (isInTransaction && !isClosed) {
