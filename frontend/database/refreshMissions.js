@@ -80,13 +80,19 @@ function mergeServerRecord(stored, received) {
 	};
 }
 
-/** Builds the view. A PDF left unconfirmed on a mission that closed or left goes to the platform only. */
+/**
+ * Builds the view. An unconfirmed PDF goes to the platform only once no screen can ask about it:
+ * its mission closed or left, or its arrival was rejected.
+ */
 async function buildSettledView(connection, actor, sources, isRemoved) {
 	const mission = buildMissionView(sources, actor);
 	const isHeld =
 		mission && !isRemoved && !isClosed(mission) && mission.assigneeId === actor.user.id;
-	const unconfirmedUploads = sources.uploads.filter((upload) => upload.state === "unconfirmed");
-	if (isHeld || unconfirmedUploads.length === 0) {
+	const canBeConfirmed = (upload) => isHeld && mission.documents.some(({ id }) => id === upload.id);
+	const unconfirmedUploads = sources.uploads.filter(
+		(upload) => upload.state === "unconfirmed" && !canBeConfirmed(upload),
+	);
+	if (unconfirmedUploads.length === 0) {
 		return mission;
 	}
 	for (const upload of unconfirmedUploads) {

@@ -33,7 +33,10 @@ export function createDocumentService({ adapters, api, database, store, sync, fi
 			await getUpload(connection, id),
 			await getMission(connection, missionId),
 		]);
-		const document = mission.documents.find((candidate) => candidate.id === id);
+		const document = mission?.documents.find((candidate) => candidate.id === id);
+		if (!document) {
+			throw new AppError("not_found", `mission ${missionId} no longer has document ${id}`);
+		}
 		const isLocalCurrent =
 			upload && (document.upload || !document.sendId || document.sendId === upload.sendId);
 		if (isLocalCurrent && upload.path) {
@@ -87,7 +90,7 @@ export function createDocumentService({ adapters, api, database, store, sync, fi
 		 */
 		async resend({ id, missionId, kind }, { recipients, patch }) {
 			const mission = await database.read((connection) => getMission(connection, missionId));
-			const path = isClosed(mission) ? await getPdfPath({ id, missionId }) : undefined;
+			const path = mission && isClosed(mission) ? await getPdfPath({ id, missionId }) : undefined;
 			await store.writeMission(missionId, async (writer) => {
 				if (!path) {
 					await enqueueMissionUpdate(writer, patch);

@@ -63,6 +63,27 @@ test("sends an unanswered pickup record to the platform only when the mission le
 	expect(listRecipients(phone.server)).toEqual([[]]);
 });
 
+async function arriveWithRejection() {
+	const phone = await startPhone();
+	const id = await phone.createMission();
+	await phone.setOnline(false);
+	await phone.services.steps.arrive(id);
+	const [pickup] = (await phone.getMission(id)).documents;
+	phone.server.decide = () => ({ outcome: "rejected", code: "stale_assignment" });
+	await phone.setOnline(true);
+	return { phone, pickup };
+}
+
+test("sends an unanswered pickup record to the platform only when its arrival is rejected", async () => {
+	const { phone } = await arriveWithRejection();
+	expect(listRecipients(phone.server)).toEqual([[]]);
+});
+
+test("refuses to open a document that a rejection took off the mission", async () => {
+	const { phone, pickup } = await arriveWithRejection();
+	await expect(phone.services.documents.view(pickup)).rejects.toMatchObject({ code: "not_found" });
+});
+
 test("retries a failed PDF build", async () => {
 	const phone = await startPhone();
 	const id = await phone.createMission();
