@@ -1,5 +1,5 @@
-import { AppError } from "../domain/errors.js";
 import { MINUTE_MS } from "../utils/time.js";
+import { downloadFile } from "./downloadFile.js";
 import { createHttpClient } from "./httpClient.js";
 
 /** @typedef {import("./apiTypes").components["schemas"]} Schemas */
@@ -28,18 +28,6 @@ export function createApiClient(options) {
 		return sendRequest({ method: "post", url, data, timeout });
 	}
 
-	/** Streams a stored file to `path`. */
-	async function downloadFile(remoteKey, path) {
-		const { adapters, getToken } = options;
-		const url = `${adapters.apiUrl}/files/${encodeURIComponent(remoteKey)}`;
-		try {
-			await adapters.files.download(url, { Authorization: `Bearer ${getToken()}` }, path);
-		} catch (error) {
-			const code = error.code === "storage_full" ? error.code : "network_unreachable";
-			throw new AppError(code, `download of ${remoteKey} failed`, { cause: error });
-		}
-	}
-
 	return {
 		/** @returns {Promise<Schemas["Session"]>} */
 		login: (credentials) => post("/auth/login", credentials),
@@ -63,9 +51,9 @@ export function createApiClient(options) {
 		uploadMedia: (mediaId, file) => upload("/media", { mediaId }, file, MEDIA_TIMEOUT_MS),
 		/** @returns {Promise<Schemas["Document"]>} */
 		sendDocument: (fields, file) => upload("/documents", fields, file, DOCUMENT_TIMEOUT_MS),
-		downloadFile,
 		/** @returns {Promise<{url: string, expiresAt: string}>} */
 		createTrackingLink: (missionId) => post(`/missions/${missionId}/tracking-links`),
+		downloadFile: (remoteKey, path) => downloadFile(options, remoteKey, path),
 
 		/** @returns {Promise<Schemas["Pickup"]>} */
 		reverseGeocode: ({ lat, lng }) => get("/geo/reverse", { lat, lng }),
