@@ -15,7 +15,7 @@ export async function buildDocuments(context) {
 	const { adapters, database } = context;
 	for (;;) {
 		const upload = await database.read((connection) =>
-			getNextUnbuiltDocument(connection, adapters.clock.now()),
+			getNextUnbuiltDocument(connection, context.getRetryTime()),
 		);
 		if (!upload) {
 			return;
@@ -28,7 +28,7 @@ export async function buildDocuments(context) {
 		} catch (error) {
 			recordFailure(adapters, "document build", error);
 			await changeUpload(context, upload, (connection) =>
-				postponeUpload(connection, upload, planRetry(adapters, upload, error)),
+				postponeUpload(connection, upload, planRetry(context, upload, error)),
 			);
 		}
 	}
@@ -40,9 +40,11 @@ async function buildPdf(context, upload) {
 		await getDocumentSnapshot(connection, upload.id),
 		await getMission(connection, upload.missionId),
 	]);
-	// Another phone may have uploaded a file since the snapshot was taken.
+	// Since the snapshot, another phone may have uploaded or deleted a file, or the mission may have
+	// left. The server then serves the file no more, and waiting for it would block the PDF for good.
+	const servedMedia = currentMission.isRemoved ? [] : currentMission.media;
 	const mediaItems = getDocumentMedia(upload.kind, snapshot).map(
-		(media) => currentMission.media.find(({ id }) => id === media.id) ?? media,
+		(media) => servedMedia.find(({ id }) => id === media.id) ?? { ...media, remoteKey: null },
 	);
 	const html = renderDocumentHtml({
 		kind: upload.kind,

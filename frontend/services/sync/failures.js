@@ -1,12 +1,12 @@
 import { getBackoffMs } from "../../domain/backoff.js";
 
 /** Returns when to try an operation or upload again, and the code to show meanwhile. */
-export function planRetry(adapters, item, error) {
+export function planRetry({ getRetryTime }, item, error) {
 	const code = error.code ?? "internal_error";
 	const attempts = item.attempts + 1;
 	return {
 		code,
-		nextAttemptAt: adapters.clock.now() + (error.retryAfterMs ?? getBackoffMs(attempts)),
+		nextAttemptAt: getRetryTime() + (error.retryAfterMs ?? getBackoffMs(attempts)),
 	};
 }
 

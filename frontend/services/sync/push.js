@@ -33,7 +33,7 @@ export async function pushOperations(context) {
 		} catch (error) {
 			recordFailure(adapters, "push", error);
 			if (isTemporaryError(error)) {
-				await database.write((connection) => postponeBatch(connection, adapters, batch, error));
+				await database.write((connection) => postponeBatch(connection, context, batch, error));
 				return;
 			}
 			if (batch.length > 1) {
@@ -49,8 +49,8 @@ export async function pushOperations(context) {
 }
 
 /** Marks the next batch as sent before it leaves, so that no later edit merges into it. */
-async function claimBatch({ adapters, database }, maxCount) {
-	const nowMs = adapters.clock.now();
+async function claimBatch({ database, getRetryTime }, maxCount) {
+	const nowMs = getRetryTime();
 	const isEmpty = await database.read(
 		async (connection) => (await listSendableOperations(connection, nowMs, 1)).length === 0,
 	);
@@ -94,9 +94,9 @@ function sendBatch(api, batch) {
 	);
 }
 
-async function postponeBatch(connection, adapters, batch, error) {
+async function postponeBatch(connection, context, batch, error) {
 	for (const operation of batch) {
-		await postponeOperation(connection, operation.id, planRetry(adapters, operation, error));
+		await postponeOperation(connection, operation.id, planRetry(context, operation, error));
 	}
 }
 
@@ -116,7 +116,7 @@ async function saveResponse(context, batch, response) {
 		for (const operation of rejected) {
 			await rejectOperation(connection, operation.id, operation.rejection);
 		}
-		await postponeBatch(connection, adapters, postponed, { code: "service_unavailable" });
+		await postponeBatch(connection, context, postponed, { code: "service_unavailable" });
 		for (const media of deletedMedia) {
 			await deleteUpload(connection, media.id);
 		}

@@ -2,6 +2,7 @@ import { getEntry } from "../../database/entries.js";
 import { listMissionOperations } from "../../database/operations.js";
 import { clearBackoff, getNextAttemptTime } from "../../database/queue.js";
 import { AppError } from "../../domain/errors.js";
+import { createMonotonicClock } from "../../utils/monotonicClock.js";
 import { createEmitter, createObservable } from "../../utils/observable.js";
 import { MINUTE_MS } from "../../utils/time.js";
 import { buildDocuments } from "./buildDocuments.js";
@@ -25,7 +26,9 @@ export async function createSyncEngine(dependencies) {
 		rejections: createEmitter(),
 		pulls: createEmitter(),
 	};
-	const context = { ...dependencies, events };
+	// Setting the phone's clock back must not lengthen a backoff. `start` clears the stored ones.
+	const getRetryTime = createMonotonicClock(clock);
+	const context = { ...dependencies, events, getRetryTime };
 	const status = createObservable({
 		isOnline: await network.isOnline(),
 		isSyncing: false,
@@ -37,7 +40,7 @@ export async function createSyncEngine(dependencies) {
 	const updateStatus = (changes) => status.set({ ...status.get(), ...changes });
 	let unsubscribers = [];
 	let timerId = null;
-	let lastCycleTime = clock.now();
+	let lastCycleTime = getRetryTime();
 	let hasLostNetwork = false;
 
 	const createScheduledRunner = (task) =>
@@ -55,7 +58,7 @@ export async function createSyncEngine(dependencies) {
 
 	async function runCycle() {
 		const wasOnline = status.get().isOnline;
-		lastCycleTime = clock.now();
+		lastCycleTime = getRetryTime();
 		hasLostNetwork = false;
 		updateStatus({ isSyncing: true });
 		await pushOperations(context).catch(crashReporter.captureError);
@@ -78,9 +81,9 @@ export async function createSyncEngine(dependencies) {
 	}
 
 	async function scheduleNextRun() {
-		const nowMs = clock.now();
+		const nowMs = getRetryTime();
 		const retryTime = await database.read((connection) => getNextAttemptTime(connection, nowMs));
-		const pollTime = Math.min(lastCycleTime, nowMs) + POLL_INTERVAL_MS;
+		const pollTime = lastCycleTime + POLL_INTERVAL_MS;
 		clock.clearTimeout(timerId);
 		if (unsubscribers.length > 0) {
 			timerId = clock.setTimeout(runAll, Math.min(retryTime ?? pollTime, pollTime) - nowMs);
@@ -89,7 +92,7 @@ export async function createSyncEngine(dependencies) {
 
 	async function runAll() {
 		// A cycle that outlasts the poll interval must not make the timer fire again at once.
-		lastCycleTime = clock.now();
+		lastCycleTime = getRetryTime();
 		await Promise.all([builds.request(), cycles.request()]);
 	}
 

@@ -23,7 +23,7 @@ export async function uploadFiles(context) {
 	let uploadedCount = 0;
 	for (;;) {
 		const upload = await database.read((connection) =>
-			getNextSendableUpload(connection, adapters.clock.now()),
+			getNextSendableUpload(connection, context.getRetryTime()),
 		);
 		if (!upload) {
 			return uploadedCount;
@@ -49,7 +49,7 @@ export async function uploadFiles(context) {
 			continue;
 		}
 		await changeUpload(context, upload, (connection) =>
-			postponeUpload(connection, upload, planRetry(adapters, upload, error)),
+			postponeUpload(connection, upload, planRetry(context, upload, error)),
 		);
 		if (error.code === "network_unreachable" || error.code === "unauthenticated") {
 			return uploadedCount;
