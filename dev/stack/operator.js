@@ -14,6 +14,7 @@ export function createOperator(environment) {
 
 	return {
 		migrate: () => runSubcommand("migrate"),
+		finalizeRestore: () => runSubcommand("restore finalize"),
 
 		/** Returns `{id, platformApiKey}`. */
 		async createCompany({ name, currency, platformEmail }) {

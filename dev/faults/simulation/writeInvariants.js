@@ -1,0 +1,185 @@
+import assert from "node:assert/strict";
+import { sendRequest } from "../support/sendRequest.js";
+import { getFieldValue } from "./fields.js";
+
+/** Returns the acknowledged writes of a kind, each with its `mission` as the server holds it. */
+function listAcknowledged({ ledger, missions }, writes) {
+	return writes
+		.filter((write) => write.isAcknowledged && !ledger.discardedMissionIds.has(write.missionId))
+		.map((write) => ({ ...write, mission: missions.get(write.missionId) }));
+}
+
+/** Keeps each phone's last write per key, since a later one may merge with or replace the others. */
+function keepLast({ phones }, writes, getKey) {
+	const entries = writes.map((write) => [`${phones.indexOf(write.phone)} ${getKey(write)}`, write]);
+	return [...new Map(entries).values()];
+}
+
+function findById(items, id) {
+	return items.find((item) => item.id === id);
+}
+
+function findRejection({ ledger }, op, entityId) {
+	return ledger
+		.listRejections()
+		.find(({ operation }) => operation?.op === op && operation.entityId === entityId);
+}
+
+/** Evidence may be refused only after the same user finished the mission on their other phone. */
+function checkEvidenceRefusal(state, { id, mission, phone }, label) {
+	const isFinishedByAuthor = mission.status === "finished" && mission.assigneeId === phone.user.id;
+	const hasSecondPhone = state.phones.filter(({ user }) => user === phone.user).length > 1;
+	assert.ok(findRejection(state, "create", id), `${label} ${id} is neither stored nor rejected`);
+	assert.ok(isFinishedByAuthor && hasSecondPhone, `${label} ${id} was refused as evidence`);
+}
+
+export function checkCreations(state) {
+	const writes = state.ledger.listWrites("creation");
+	for (const { missionId, mission } of listAcknowledged(state, writes)) {
+		assert.ok(mission, `Mission ${missionId} is not on the server`);
+	}
+	assert.ok(state.missions.size <= writes.length, "The server has more missions than were created");
+	for (const { mission } of listAcknowledged(state, state.ledger.listWrites("cancellation"))) {
+		assert.equal(mission.status, "cancelled", "An acknowledged cancellation is lost");
+	}
+}
+
+/** An edit may lose to a concurrent or later one, but never to a value that its author replaced. */
+export function checkEdits(state) {
+	const edits = state.ledger.listWrites("edit");
+	const previousValues = new Map(edits.map(({ value, previousValue }) => [value, previousValue]));
+	const rejectedPayloads = JSON.stringify(
+		state.ledger.listRejections().map(({ operation }) => operation?.payload),
+	);
+	const isRejected = (value) => previousValues.has(value) && rejectedPayloads.includes(value);
+	const lastEdits = keepLast(state, edits, ({ missionId, path }) => missionId + path);
+
+	for (const { mission, path, value } of listAcknowledged(state, lastEdits)) {
+		const storedValue = getFieldValue(mission, path);
+		// A rejected value can return later, when its author retries it.
+		if (isRejected(value) || isRejected(storedValue)) {
+			continue;
+		}
+		for (let older = value; previousValues.has(older); older = previousValues.get(older)) {
+			assert.notEqual(storedValue, previousValues.get(older), `The edit of ${path} is lost`);
+		}
+	}
+}
+
+export function checkEvents(state) {
+	const writes = state.ledger.listWrites("events");
+	for (const { mission, eventIds } of listAcknowledged(state, writes)) {
+		for (const id of eventIds) {
+			const isRejected = findById(state.ledger.listRejections(), id);
+			assert.ok(
+				findById(mission.events, id) || isRejected || findRejection(state, "create", id),
+				`Event ${id} is neither stored nor rejected`,
+			);
+		}
+	}
+	for (const { id, events } of state.missions.values()) {
+		const reportCount = writes.filter((write) => write.isProblem && write.missionId === id).length;
+		const storedCount = events.filter((event) => event.type === "problemReported").length;
+		assert.ok(storedCount <= reportCount, `${reportCount} problem reports became ${storedCount}`);
+	}
+}
+
+async function downloadFile({ stack, company }, { remoteKey }) {
+	const headers = { Authorization: `Bearer ${company.platformKey}` };
+	return (await sendRequest({ url: `${stack.server.url}/files/${remoteKey}`, headers })).data;
+}
+
+export async function checkMedia(state) {
+	const { ledger } = state;
+	const [captures, deletions] = [ledger.listWrites("media"), ledger.listWrites("deletion")];
+	const replacedIds = captures.map(({ replacedId }) => replacedId);
+	const deletedIds = [...deletions.map(({ id }) => id), ...replacedIds];
+
+	for (const capture of listAcknowledged(state, captures)) {
+		const media = findById(capture.mission.media, capture.id);
+		if (media?.remoteKey) {
+			assert.deepEqual(await downloadFile(state, media), capture.bytes, "A file has other bytes");
+		} else if (!media && !deletedIds.includes(capture.id)) {
+			checkEvidenceRefusal(state, capture, "Media record");
+		}
+	}
+	for (const { mission, id } of listAcknowledged(state, deletions)) {
+		const isApplied = !findById(mission.media, id);
+		assert.ok(isApplied || findRejection(state, "delete", id), `The deletion of ${id} is lost`);
+	}
+	for (const { id, media } of state.missions.values()) {
+		const writes = [...captures, ...ledger.listWrites("payment")];
+		const captureCount = writes.filter(({ missionId }) => missionId === id).length;
+		assert.ok(media.length <= captureCount, `${captureCount} captures became ${media.length}`);
+		assert.ok(
+			media.every(({ remoteKey }) => remoteKey),
+			"A media record has no file",
+		);
+	}
+}
+
+export async function checkPayments(state) {
+	const { ledger } = state;
+	for (const write of listAcknowledged(state, ledger.listWrites("payment"))) {
+		const payment = findById(write.mission.payments, write.id);
+		if (!payment) {
+			checkEvidenceRefusal(state, write, "Payment");
+			continue;
+		}
+		assert.equal(payment.amountMinor, write.amountMinor, "A payment has another amount");
+		const signature = findById(write.mission.media, payment.memberSignatureId);
+		assert.deepEqual(await downloadFile(state, signature), write.bytes, "A file has other bytes");
+	}
+	for (const { mission, id } of listAcknowledged(state, ledger.listWrites("void"))) {
+		const isVoided = findById(mission.payments, id)?.state === "voided";
+		assert.ok(isVoided || findRejection(state, "update", id), `The void of payment ${id} is lost`);
+	}
+	const payments = [...state.missions.values()].flatMap((mission) => mission.payments);
+	const amounts = payments.map(({ amountMinor }) => amountMinor);
+	assert.equal(new Set(amounts).size, amounts.length, "A payment is stored twice");
+}
+
+export function checkSends(state) {
+	const { ledger, sends, messages } = state;
+	const writes = [...ledger.listWrites("events"), ...ledger.listWrites("send")];
+	const documentWrites = writes.filter(({ documentId }) => documentId);
+	const lastWrites = keepLast(state, documentWrites, ({ documentId }) => documentId);
+
+	for (const write of listAcknowledged(state, lastWrites)) {
+		const { mission, phone, documentId, sendId, recipients } = write;
+		const send = findById(sends, sendId);
+		// A dispatcher who lost the dispatch module can no longer resend another user's document.
+		const rejection = findById(ledger.listRejections(), documentId);
+		if (!send && phone.user.role === "dispatcher" && rejection?.error.code === "not_found") {
+			continue;
+		}
+		assert.ok(send, `Document ${documentId} was not sent; rejection: ${rejection?.error.code}`);
+		for (const address of findById(mission.documents, send.document_id).isLate ? [] : recipients) {
+			const isMailed = messages.some(({ recipient, hasPdf }) => hasPdf && recipient === address);
+			assert.ok(isMailed, `Document ${documentId} did not reach ${address}`);
+		}
+	}
+	const requestedCount = writes.filter(({ isNewSend }) => isNewSend).length;
+	assert.ok(sends.length <= requestedCount, `${requestedCount} sends became ${sends.length}`);
+}
+
+/** The server changes `available` and `busy` by itself, and never `off`. */
+export function checkAvailability(state) {
+	const writes = keepLast(state, state.ledger.listWrites("availability"), () => "");
+	for (const { phone, availability } of listAcknowledged(state, writes)) {
+		if (writes.filter((write) => write.phone.user === phone.user).length === 1) {
+			const isOff = findById(state.users, phone.user.id).availability === "off";
+			assert.equal(isOff, availability === "off", `Availability ${availability} is lost`);
+		}
+	}
+}
+
+export function checkRejectionsAreShown({ ledger, rejectedOperations }) {
+	for (const { id, mission_id: missionId, code } of rejectedOperations) {
+		// The operations behind a rejected creation wait on the phone, which lists only the creation.
+		const isShown = ledger
+			.listRejections()
+			.some((item) => item.id === id || (item.canCorrect && item.missionId === missionId));
+		assert.ok(isShown, `The user never saw that operation ${id} was rejected with ${code}`);
+	}
+}
