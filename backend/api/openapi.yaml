@@ -102,6 +102,17 @@ paths:
       responses:
         "200": { $ref: "#/components/responses/SessionResult" }
         default: { $ref: "#/components/responses/Error" }
+  /invitation:
+    get:
+      operationId: getInvitationPage
+      summary: The page that an invitation e-mail links to. It hands both parameters to the app, unchecked.
+      security: []
+      parameters:
+        - { name: email, in: query, schema: { $ref: "#/components/schemas/Line" } }
+        - { name: code, in: query, schema: { $ref: "#/components/schemas/Line" } }
+      responses:
+        "200": { $ref: "#/components/responses/Page" }
+        default: { $ref: "#/components/responses/Error" }
 
   /sync:
     post:
@@ -910,7 +921,16 @@ components:
 
   schemas:
     Line: { type: string, maxLength: 300 }
-    Paragraph: { type: string, maxLength: 5000 }
+    OptionalLine:
+      type: string
+      maxLength: 300
+      nullable: true
+      description: Null is stored as an empty string.
+    Paragraph:
+      type: string
+      maxLength: 5000
+      nullable: true
+      description: Null is stored as an empty string.
     Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
     Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
     Coordinates:
@@ -1108,21 +1128,21 @@ components:
       description: In a response every property is present; an unknown one is an empty string.
       properties:
         name: { $ref: "#/components/schemas/Line" }
-        phone: { $ref: "#/components/schemas/Line" }
-        email: { $ref: "#/components/schemas/Line" }
+        phone: { $ref: "#/components/schemas/OptionalLine" }
+        email: { $ref: "#/components/schemas/OptionalLine" }
     Vehicle:
       type: object
       description: In a response every property is present; an unknown one is an empty string, or null for `vin`.
       properties:
         plate: { $ref: "#/components/schemas/Line" }
-        make: { $ref: "#/components/schemas/Line" }
-        model: { $ref: "#/components/schemas/Line" }
+        make: { $ref: "#/components/schemas/OptionalLine" }
+        model: { $ref: "#/components/schemas/OptionalLine" }
         vin: { type: string, maxLength: 300, nullable: true }
     Pickup:
       type: object
       description: An address, a position or both. In a response every property is present.
       properties:
-        address: { $ref: "#/components/schemas/Line" }
+        address: { $ref: "#/components/schemas/OptionalLine" }
         lat: { type: number, format: double, minimum: -90, maximum: 90, nullable: true }
         lng: { type: number, format: double, minimum: -180, maximum: 180, nullable: true }
     Destination:
@@ -1132,10 +1152,10 @@ components:
       required: [garageName]
       properties:
         garageName: { $ref: "#/components/schemas/Line" }
-        address: { $ref: "#/components/schemas/Line" }
+        address: { $ref: "#/components/schemas/OptionalLine" }
         lat: { type: number, format: double, minimum: -90, maximum: 90, nullable: true }
         lng: { type: number, format: double, minimum: -180, maximum: 180, nullable: true }
-        email: { $ref: "#/components/schemas/Line" }
+        email: { $ref: "#/components/schemas/OptionalLine" }
     Odometer:
       nullable: true
       oneOf:
@@ -1202,7 +1222,7 @@ components:
         pickup: { $ref: "#/components/schemas/Pickup" }
         destination: { $ref: "#/components/schemas/Destination" }
         notes: { $ref: "#/components/schemas/Paragraph" }
-        createdAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time, nullable: true }
         assigneeId: { type: string, format: uuid, nullable: true }
         repairMissionId: { $ref: "#/components/schemas/RepairMissionId" }
     MissionPatch:
@@ -1521,7 +1541,7 @@ components:
         height: { type: integer, minimum: 1, maximum: 10000 }
         annotations:
           type: array
-          description: At most 256 KiB of JSON.
+          description: At most 256 KiB of JSON. A signature needs at least one `pen` stroke.
           items: { $ref: "#/components/schemas/Annotation" }
         signer:
           nullable: true

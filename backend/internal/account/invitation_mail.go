@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"html/template"
 	"net/url"
 
 	"github.com/jackc/pgx/v5"
@@ -60,7 +59,7 @@ func (s *Service) sendInvitation(ctx context.Context, attempt worker.Attempt) er
 			return fmt.Errorf("store invitation code: %w", err)
 		}
 		query := "email=" + url.QueryEscape(invitation.Email) + "&code=" + content.Code
-		content.Action = &mail.Action{Label: "Open in Layby", URL: template.URL("layby://invitation?" + query)}
+		content.Action = &mail.Action{Label: "Open in Layby", URL: s.publicURL + "/invitation?" + query}
 		content.Paragraphs = append(content.Paragraphs,
 			"Install Layby on your phone, then use the button below, or choose “I have an invitation” in the app and enter this code.")
 		content.Note = fmt.Sprintf("The code works once, for %d days. If you weren’t expecting it, ignore this e-mail.", invitationLifetimeDays)

@@ -54,12 +54,24 @@ func TestAcceptCreatesInvitedUser(t *testing.T) {
 	f.signIn(inviteeEmail, newPassword).RequireStatus(http.StatusOK)
 }
 
-func TestInvitationEmailLinksToApp(t *testing.T) {
+func TestInvitationEmailLinksToWebPage(t *testing.T) {
 	f := newFixture(t)
 
 	_, code := f.invite()
 
-	assert.Contains(t, f.readMessage(inviteeEmail).Text, "layby://invitation?email=jo%2Btow%40example.com&code="+code)
+	assert.Contains(t, f.readMessage(inviteeEmail).Text, "https://layby.example.com/invitation?email=jo%2Btow%40example.com&code="+code)
+}
+
+func TestInvitationPageLinksToApp(t *testing.T) {
+	page := newFixture(t).NewClient("").Get("/invitation?email=jo%2Btow%40example.com&code=7K4M-92QD").RequireStatus(http.StatusOK)
+
+	assert.Contains(t, string(page.Body), `href="layby://invitation?code=7K4M-92QD&amp;email=jo%2Btow%40example.com"`)
+}
+
+func TestInvitationPageEscapesItsParameters(t *testing.T) {
+	page := newFixture(t).NewClient("").Get("/invitation?email=%22%3E%3Cimg%3E").RequireStatus(http.StatusOK)
+
+	assert.NotContains(t, string(page.Body), "<img")
 }
 
 func TestAcceptTakesCodeAndAddressAsPeopleTypeThem(t *testing.T) {

@@ -25,6 +25,10 @@ const (
 	maxResetMails = 5
 )
 
+// MaxResetRequestCount is per client address and limiter window. It keeps an anonymous caller from
+// filling the mail queue.
+const MaxResetRequestCount = 60
+
 // ChangePassword ends every session of the user and returns a new one.
 func (s *Service) ChangePassword(ctx context.Context, user company.User, currentPassword, password, clientIP string) (auth.Session, error) {
 	err := s.limiter.Guard(ctx, auth.Attempt{Purpose: "password", Email: user.Email, ClientIP: clientIP}, func() error {
@@ -68,10 +72,13 @@ func storePassword(ctx context.Context, db postgres.Querier, userID uuid.UUID, p
 
 // RequestPasswordReset leaves the lookup to a job, so that neither the answer nor its timing shows
 // whether the address has an account.
-func (s *Service) RequestPasswordReset(ctx context.Context, typedEmail string) error {
+func (s *Service) RequestPasswordReset(ctx context.Context, typedEmail, clientIP string) error {
 	email, isValid := text.NormalizeEmail(typedEmail)
 	if !isValid {
 		return problem.NewInvalidField("email", "is not an e-mail address")
+	}
+	if err := s.limiter.Consume(ctx, auth.Attempt{Purpose: "reset request", ClientIP: clientIP}, MaxResetRequestCount); err != nil {
+		return err
 	}
 	job := worker.NewJob(resetJobKind, email)
 	if err := worker.Insert(ctx, s.pool, job); err != nil {

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"layby/internal/account"
 	"layby/internal/apitest"
 	"layby/internal/auth"
 	"layby/internal/problem"
@@ -147,4 +148,14 @@ func TestExpiredResetCodeIsDeleted(t *testing.T) {
 	var rowCount int
 	require.NoError(t, f.Pool.QueryRow(t.Context(), `SELECT count(*) FROM password_resets`).Scan(&rowCount))
 	assert.Zero(t, rowCount)
+}
+
+func TestResetRequestsAreLimitedPerClient(t *testing.T) {
+	client := newFixture(t).NewClient("")
+	body := apitest.Object{"email": "nobody@example.com"}
+	for range account.MaxResetRequestCount {
+		client.Post("/auth/password-reset", body).RequireStatus(http.StatusNoContent)
+	}
+
+	client.Post("/auth/password-reset", body).RequireProblem(problem.RateLimited)
 }

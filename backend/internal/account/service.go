@@ -48,6 +48,7 @@ type Service struct {
 	sender        *mail.Sender
 	jobs          *worker.Worker
 	secret        []byte
+	publicURL     string
 	now           func() time.Time
 }
 
@@ -55,11 +56,11 @@ type Service struct {
 // a code is short, so an unkeyed hash could be reversed from a backup.
 func NewService(
 	pool *pgxpool.Pool, companies *company.Store, authenticator *auth.Authenticator, limiter *auth.AttemptLimiter,
-	sender *mail.Sender, jobs *worker.Worker, secret string, now func() time.Time,
+	sender *mail.Sender, jobs *worker.Worker, secret, publicURL string, now func() time.Time,
 ) *Service {
 	service := &Service{
 		pool: pool, companies: companies, authenticator: authenticator, limiter: limiter,
-		sender: sender, jobs: jobs, secret: []byte(secret), now: now,
+		sender: sender, jobs: jobs, secret: []byte(secret), publicURL: strings.TrimRight(publicURL, "/"), now: now,
 	}
 	mail.HandleJobs(jobs, invitationJobKind, service.sendInvitation)
 	mail.HandleJobs(jobs, resetJobKind, service.sendResetCode)

@@ -73,6 +73,7 @@ func NewMediaCreation(missionID, mediaID uuid.UUID, kind mission.MediaKind, cate
 	}
 	if kind == mission.MediaSignature {
 		payload["signer"], payload["signerName"] = mission.SignerMember, "Amelia Hart"
+		payload["annotations"] = []any{Object{"tool": "pen", "color": "#14286B", "size": 8, "path": "M100 400Q500 100 900 300"}}
 	}
 	return NewOperation("media", "create", mediaID, payload)
 }

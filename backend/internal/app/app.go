@@ -82,7 +82,7 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 	operations := syncop.NewProcessor(pool, missions, companies, logger)
 
 	authenticator := auth.NewAuthenticator(pool, companies, limiter, settings.JWTSecret, now)
-	accounts := account.NewService(pool, companies, authenticator, limiter, mailSender, jobs, settings.JWTSecret, now)
+	accounts := account.NewService(pool, companies, authenticator, limiter, mailSender, jobs, settings.JWTSecret, settings.PublicURL, now)
 	jobs.HandlePeriodic("cleanup.codes", time.Hour, accounts.DeleteExpiredCodes)
 
 	files := missionfile.NewCatalog(pool, bucket, now)

@@ -3,6 +3,7 @@ package config
 
 import (
 	"fmt"
+	"net/url"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -40,6 +41,9 @@ func Load() (Config, error) {
 	}
 	if len(config.JWTSecret) < minJWTSecretBytes {
 		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes; it needs at least %d", len(config.JWTSecret), minJWTSecretBytes)
+	}
+	if parsed, err := url.Parse(config.PublicURL); err != nil || (parsed.Scheme != "https" && parsed.Scheme != "http") || parsed.Host == "" {
+		return Config{}, fmt.Errorf("PUBLIC_URL %q is not an http or https URL", config.PublicURL)
 	}
 	return config, nil
 }

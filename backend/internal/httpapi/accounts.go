@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"layby/internal/account"
+	"layby/internal/webpage"
 )
 
 // ChangePassword implements POST /auth/password.
@@ -19,7 +20,7 @@ func (s *Server) ChangePassword(ctx context.Context, request ChangePasswordReque
 
 // RequestPasswordReset implements POST /auth/password-reset.
 func (s *Server) RequestPasswordReset(ctx context.Context, request RequestPasswordResetRequestObject) (RequestPasswordResetResponseObject, error) {
-	if err := s.Accounts.RequestPasswordReset(ctx, request.Body.Email); err != nil {
+	if err := s.Accounts.RequestPasswordReset(ctx, request.Body.Email, getGinContext(ctx).ClientIP()); err != nil {
 		return nil, err
 	}
 	return RequestPasswordReset204Response{}, nil
@@ -42,6 +43,16 @@ func (s *Server) AcceptInvitation(ctx context.Context, request AcceptInvitationR
 		return nil, err
 	}
 	return AcceptInvitation200JSONResponse{SessionResultJSONResponse(session)}, nil
+}
+
+// GetInvitationPage implements GET /invitation.
+func (s *Server) GetInvitationPage(ctx context.Context, request GetInvitationPageRequestObject) (GetInvitationPageResponseObject, error) {
+	page, err := webpage.RenderInvitation(getValue(request.Params.Email), getValue(request.Params.Code))
+	if err != nil {
+		return nil, err
+	}
+	setPagePolicy(getGinContext(ctx))
+	return GetInvitationPage200TextHTMLResponse{PageTextHTMLResponse{Body: page}}, nil
 }
 
 func toRedemption(ctx context.Context, body CodeRedemption) account.Redemption {

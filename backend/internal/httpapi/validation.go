@@ -6,6 +6,7 @@ import (
 	"errors"
 	"io"
 	"net/http"
+	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -24,6 +25,8 @@ const (
 	// The largest file and its text parts. Each upload handler enforces its own file's limit.
 	maxMultipartBodyBytes = 16 << 20
 )
+
+const byteOrderMark = "\uFEFF"
 
 func validateParameters(c *gin.Context, route *routers.Route) error {
 	for _, parameters := range []openapi3.Parameters{route.PathItem.Parameters, route.Operation.Parameters} {
@@ -82,16 +85,35 @@ func validateBody(c *gin.Context, route *routers.Route) error {
 		return problem.New(problem.ServiceUnavailable, "the request body was interrupted")
 	}
 
-	document = text.CleanJSON(document)
-	var value any
-	if err := json.Unmarshal(document, &value); err != nil {
-		return problem.NewInvalidField("body", "is not valid JSON")
+	// A platform is told of input that would be dropped. A phone's queued work is never refused for it.
+	isStrict := hasScheme(getSecurityRequirements(route), "platformKey")
+	if isStrict && !utf8.Valid(document) {
+		return problem.NewInvalidField("body", "is not encoded in UTF-8")
+	}
+	document = text.CleanJSON(bytes.TrimPrefix(document, []byte(byteOrderMark)))
+	value, err := decodeJSON(document)
+	if err == nil && isStrict {
+		err = api.RejectUnknownFields(jsonContent.Schema.Value, value)
+	}
+	if err != nil {
+		return err
 	}
 	if err := api.Validate(jsonContent.Schema.Value, value, "body"); err != nil {
 		return err
 	}
 	c.Request.Body = validatedBody{ReadCloser: io.NopCloser(bytes.NewReader(document)), value: value}
 	return nil
+}
+
+func decodeJSON(document []byte) (value any, err error) {
+	err = json.Unmarshal(document, &value)
+	if syntaxError, ok := errors.AsType[*json.SyntaxError](err); ok {
+		return nil, problem.NewInvalidField("body", "is not valid JSON: %v at byte %d", syntaxError, syntaxError.Offset)
+	}
+	if err != nil {
+		return nil, problem.NewInvalidField("body", "holds a number that is out of range")
+	}
+	return value, nil
 }
 
 func limitBody(c *gin.Context, maxBytes int64) error {

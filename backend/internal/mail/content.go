@@ -29,9 +29,7 @@ type Content struct {
 // Action is a link drawn as a button.
 type Action struct {
 	Label string
-	// URL is trusted, because html/template drops the app's own scheme from a plain string.
-	// Build it with net/url.
-	URL htmltemplate.URL
+	URL   string
 }
 
 // Detail is one row of a table. A row with an empty Value is left out.

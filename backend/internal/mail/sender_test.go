@@ -65,11 +65,11 @@ func TestSendEscapesMarkupInEveryField(t *testing.T) {
 	assert.Contains(t, actual.HTML, "&lt;img")
 }
 
-func TestSendKeepsAppLink(t *testing.T) {
-	actual := sendAndReceive(t, Message{ID: "1", Content: Content{Action: &Action{Label: "Open", URL: "layby://invitation?a=1&b=2"}}})
+func TestSendWritesLinkToBothParts(t *testing.T) {
+	actual := sendAndReceive(t, Message{ID: "1", Content: Content{Action: &Action{Label: "Open", URL: "https://layby.test/invitation?a=1&b=2"}}})
 
-	assert.Contains(t, actual.HTML, `href="layby://invitation?a=1&amp;b=2"`)
-	assert.Contains(t, actual.Text, "layby://invitation?a=1&b=2")
+	assert.Contains(t, actual.HTML, `href="https://layby.test/invitation?a=1&amp;b=2"`)
+	assert.Contains(t, actual.Text, "https://layby.test/invitation?a=1&b=2")
 }
 
 func TestSendKeepsLineBreakOutOfHeaders(t *testing.T) {

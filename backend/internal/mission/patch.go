@@ -14,16 +14,16 @@ const initialVersion = 1
 
 // MemberPatch holds the changed fields of a Member.
 type MemberPatch struct {
-	Name  *string `json:"name,omitempty"`
-	Phone *string `json:"phone,omitempty"`
-	Email *string `json:"email,omitempty"`
+	Name  *string                   `json:"name,omitempty"`
+	Phone nullable.Nullable[string] `json:"phone,omitempty"`
+	Email nullable.Nullable[string] `json:"email,omitempty"`
 }
 
 // VehiclePatch holds the changed fields of a Vehicle.
 type VehiclePatch struct {
 	Plate *string                   `json:"plate,omitempty"`
-	Make  *string                   `json:"make,omitempty"`
-	Model *string                   `json:"model,omitempty"`
+	Make  nullable.Nullable[string] `json:"make,omitempty"`
+	Model nullable.Nullable[string] `json:"model,omitempty"`
 	VIN   nullable.Nullable[string] `json:"vin,omitempty"`
 }
 
@@ -33,7 +33,7 @@ type Patch struct {
 	Vehicle     VehiclePatch                   `json:"vehicle,omitzero"`
 	Pickup      *Pickup                        `json:"pickup,omitempty"`
 	Destination nullable.Nullable[Destination] `json:"destination,omitempty"`
-	Notes       *string                        `json:"notes,omitempty"`
+	Notes       nullable.Nullable[string]      `json:"notes,omitempty"`
 	TypeData    map[string]any                 `json:"typeData,omitempty"`
 }
 
@@ -45,15 +45,15 @@ func (m *Mission) ApplyPatch(patch Patch, version int) (supersededFields []strin
 	merger := &fieldMerger{version: version, fieldVersions: maps.Clone(m.fieldVersions)}
 
 	mergeField(merger, "member.name", &patched.Member.Name, patch.Member.Name)
-	mergeField(merger, "member.phone", &patched.Member.Phone, patch.Member.Phone)
-	mergeField(merger, "member.email", &patched.Member.Email, patch.Member.Email)
+	mergeTextField(merger, "member.phone", &patched.Member.Phone, patch.Member.Phone)
+	mergeTextField(merger, "member.email", &patched.Member.Email, patch.Member.Email)
 	mergeField(merger, "vehicle.plate", &patched.Vehicle.Plate, patch.Vehicle.Plate)
-	mergeField(merger, "vehicle.make", &patched.Vehicle.Make, patch.Vehicle.Make)
-	mergeField(merger, "vehicle.model", &patched.Vehicle.Model, patch.Vehicle.Model)
+	mergeTextField(merger, "vehicle.make", &patched.Vehicle.Make, patch.Vehicle.Make)
+	mergeTextField(merger, "vehicle.model", &patched.Vehicle.Model, patch.Vehicle.Model)
 	mergeNullableField(merger, "vehicle.vin", &patched.Vehicle.VIN, patch.Vehicle.VIN)
 	mergeField(merger, "pickup", &patched.Pickup, patch.Pickup)
 	mergeNullableField(merger, "destination", &patched.Destination, patch.Destination)
-	mergeField(merger, "notes", &patched.Notes, patch.Notes)
+	mergeTextField(merger, "notes", &patched.Notes, patch.Notes)
 	for _, name := range slices.Sorted(maps.Keys(patch.TypeData)) {
 		if !slices.ContainsFunc(stepFieldsByType[m.Type], func(field stepField) bool { return field.name == name }) {
 			return nil, problem.NewInvalidField("typeData."+name, "is not a field of a %s mission", m.Type)
@@ -101,5 +101,12 @@ func mergeNullableField[T any](merger *fieldMerger, path string, target **T, val
 	*target = nil
 	if !value.IsNull() {
 		*target = new(value.MustGet())
+	}
+}
+
+// mergeTextField stores null as an empty string.
+func mergeTextField(merger *fieldMerger, path string, target *string, value nullable.Nullable[string]) {
+	if value.IsSpecified() && merger.claimField(path) {
+		*target, _ = value.Get()
 	}
 }

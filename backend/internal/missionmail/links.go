@@ -3,7 +3,6 @@ package missionmail
 import (
 	"context"
 	"fmt"
-	"html/template"
 	"time"
 
 	"layby/internal/link"
@@ -21,7 +20,7 @@ const (
 var linkExpiryNote = fmt.Sprintf("expires after %.0f days", link.Lifetime.Hours()/24)
 
 func newAction(label string, issued link.Issued) *mail.Action {
-	return &mail.Action{Label: label, URL: template.URL(issued.URL)}
+	return &mail.Action{Label: label, URL: issued.URL}
 }
 
 // addTrackingLink issues the token while sending, so that no job payload holds one.

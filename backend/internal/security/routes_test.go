@@ -85,6 +85,7 @@ var routeRules = map[string]rule{
 	},
 	"confirmPasswordReset": {send: newCodeSender("/auth/password-reset/confirm"), expected: outcomes{problem.InvalidCode: allActors}},
 	"acceptInvitation":     {send: newCodeSender("/auth/invitation"), expected: outcomes{problem.InvalidCode: allActors}},
+	"getInvitationPage":    {send: newFixedSender(http.MethodGet, "/invitation?email=jo%40example.com&code=AAAA-AAAA", nil), expected: everyone},
 
 	"pushOperations": {send: newFixedSender(http.MethodPost, "/sync", apitest.Object{"ops": []any{}}), expected: anyUser},
 	"pullMissions":   {send: newFixedSender(http.MethodGet, "/missions", nil), expected: anyUser},

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -57,10 +58,17 @@ func normalizeMedia(input *mission.MediaInput) error {
 		return problem.NewInvalidField("signer", "is required for a signature")
 	case input.SignerName == nil || text.NormalizeLine(*input.SignerName) == "":
 		return problem.NewInvalidField("signerName", "is required for a signature")
+	case !slices.ContainsFunc(input.Annotations, isStroke):
+		return problem.NewInvalidField("annotations", "must hold a pen stroke for a signature")
 	default:
 		input.SignerName = new(text.NormalizeLine(*input.SignerName))
 	}
 	return checkAnnotationSize(input.Annotations)
+}
+
+// isStroke requires a drawing command, because a path of moves alone leaves no ink.
+func isStroke(annotation mission.Annotation) bool {
+	return annotation.Tool == "pen" && annotation.Path != nil && strings.ContainsAny(*annotation.Path, "LQCAlqca")
 }
 
 // checkAnnotationSize measures the JSON as the phone writes it, without HTML escapes.

@@ -185,3 +185,21 @@ func TestLateEvidence(t *testing.T) {
 		assert.Len(t, f.getMission().Events, previousCount+200)
 	})
 }
+
+func TestSignatureWithoutStrokeIsRejected(t *testing.T) {
+	t.Parallel()
+	technician := apitest.New(t).CreateCompany().CreateTechnician("Alex Morgan")
+	missionID := technician.CreateMission(mission.TypeRepair)
+	for name, annotations := range map[string][]object{
+		"no annotation": {},
+		"move only":     {{"tool": "pen", "color": "#14286B", "size": 8, "path": "M10 10"}},
+		"typed name":    {{"tool": "text", "color": "#14286B", "size": 40, "text": "Amelia", "x": 10, "y": 10}},
+	} {
+		signature := apitest.NewMediaCreation(missionID, uuid.New(), mission.MediaSignature, mission.CategoryMission)
+		signature.Payload.(object)["annotations"] = annotations
+
+		actual := technician.Push(signature).Results[0]
+
+		assert.Equal(t, []string{"annotations"}, apitest.ListFields(actual.Errors), name)
+	}
+}

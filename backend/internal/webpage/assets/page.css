@@ -336,3 +336,11 @@ a.row:active {
 	flex-direction: column;
 	min-width: 0;
 }
+
+.app-link {
+	display: grid;
+	place-items: center;
+	width: 100%;
+	margin: 16px 0 8px;
+	text-decoration: none;
+}
