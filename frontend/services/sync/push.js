@@ -169,9 +169,12 @@ function getRejection(operation, result, missions) {
 	if (result.outcome === "rejected") {
 		return { code: result.code, fieldErrors: result.errors ?? [] };
 	}
-	const mission =
-		result.supersededFields?.length && missions.find(({ id }) => id === operation.missionId);
-	if (!mission || isEmptyPatch(getChangedFields(mission, operation.payload))) {
+	if (!result.supersededFields?.length) {
+		return null;
+	}
+	// The answer to a replay has no record once the mission has left the user.
+	const mission = missions.find(({ id }) => id === operation.missionId);
+	if (mission && isEmptyPatch(getChangedFields(mission, operation.payload))) {
 		return null;
 	}
 	return { code: "superseded", fieldErrors: result.supersededFields.map((field) => ({ field })) };

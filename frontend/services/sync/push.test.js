@@ -210,6 +210,19 @@ test("lists an edit that lost to another writer", async () => {
 	]);
 });
 
+test("lists a lost edit of a mission that the user no longer sees", async () => {
+	const phone = await startPhone();
+	const id = await phone.createMission();
+	await phone.setOnline(false);
+	await phone.services.missions.update(id, { notes: "mine" });
+	phone.server.decide = () => ({ outcome: "applied", supersededFields: ["notes"] });
+	phone.server.missions.delete(id);
+
+	await phone.setOnline(true);
+
+	expect(await phone.services.queue.count()).toEqual({ pendingCount: 0, attentionCount: 1 });
+});
+
 test("sends a payment in its queue position, on its own route", async () => {
 	const phone = await startPhone();
 	await phone.setOnline(false);
