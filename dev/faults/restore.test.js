@@ -19,6 +19,7 @@ const activity = createActivity();
 let stack, company, phone, terminals;
 // At the backup, the first has an uncharged card payment and the second an attempt not yet sent.
 let unchargedMission, attemptedMission, lostMission;
+let photoWithoutFileId;
 
 function getBackupPaths() {
 	return {
@@ -60,6 +61,10 @@ async function getPayment({ id }) {
 	return (await company.platform.getMission(id)).payments[0];
 }
 
+async function getMedia({ id }, mediaId) {
+	return (await company.platform.getMission(id)).media.find((media) => media.id === mediaId);
+}
+
 function waitForCapture(mission) {
 	return waitUntil(
 		"the card is charged",
@@ -78,6 +83,17 @@ async function startPhone() {
 	const options = { user, company: { createSession }, activity, counters: createCounters() };
 	phone = createPhone({ apiUrl: stack.server.url, ...options });
 	await phone.signIn();
+}
+
+/** Leaves the server with the photo's record and without its file. */
+async function addPhotoWithFailedUpload() {
+	await activity.waitUntilIdle();
+	const { uri } = phone.captureImage("image/jpeg", "late file");
+	phone.network.planFaults([null, null, "loseRequest"]);
+	const id = await phone.services.media.addPhoto(unchargedMission.id, { uri, category: "rear" });
+	await activity.waitUntilIdle();
+	assert.equal((await getMedia(unchargedMission, id)).uploadState, "pending");
+	return id;
 }
 
 async function workAfterBackup() {
@@ -107,6 +123,7 @@ before(async () => {
 	unchargedMission = await seedMission(company, { ...details, photos: ["front"] });
 	attemptedMission = await seedMission(company, details);
 	await startPhone();
+	photoWithoutFileId = await addPhotoWithFailedUpload();
 
 	// Without Redis no job starts, so the backup holds an attempt that has not been sent.
 	await stack.redis.crash();
@@ -156,6 +173,10 @@ test("stores the work that a phone had not sent before the restore", async () =>
 	assert.equal(media.find(({ category }) => category === "damage").uploadState, "uploaded");
 });
 
+test("uploads a photo again whose file arrived after the backup", async () => {
+	assert.equal((await getMedia(unchargedMission, photoWithoutFileId)).uploadState, "uploaded");
+});
+
 test("lists unsent work on a lost mission under Needs attention", async () => {
 	const items = await phone.services.queue.list();
 
@@ -171,8 +192,8 @@ test("refuses to charge a card that was charged after the backup", async () => {
 });
 
 test("does not send the attempt that the backup holds as unsent", async () => {
-	const countJobs = "SELECT FROM jobs WHERE kind = 'card.capture'";
-	await waitUntil("no card job remains", async () => !(await stack.pool.query(countJobs)).rowCount);
+	const cardJobs = "SELECT FROM jobs WHERE kind = 'card.capture'";
+	await waitUntil("no card job remains", async () => !(await stack.pool.query(cardJobs)).rowCount);
 
 	assert.equal((await getPayment(attemptedMission)).cardAttempt.state, "unknown");
 	assert.equal((await terminals.get("")).payments.length, 2);

@@ -99,6 +99,21 @@ export function saveUpload(connection, upload) {
 	);
 }
 
+/**
+ * Queues the uploaded files among `ids` again, if their mission awaits a cursor reset's record. A
+ * restored server has lost the files that arrived after its backup.
+ */
+export async function requeueLostUploads(connection, ids) {
+	if (ids.length > 0) {
+		await connection.run(
+			`UPDATE uploads SET state = 'pending'
+			WHERE id IN (SELECT value FROM json_each(?)) AND state = 'uploaded'
+				AND (SELECT change_sequence FROM missions WHERE id = mission_id) IS NULL`,
+			[JSON.stringify(ids)],
+		);
+	}
+}
+
 export function deleteUpload(connection, id) {
 	return connection.run("DELETE FROM uploads WHERE id = ?", [id]);
 }

@@ -9,6 +9,7 @@ import {
 } from "../../database/missions.js";
 import { deleteOldOwnPayments } from "../../database/ownPayments.js";
 import { refreshMissions } from "../../database/refreshMissions.js";
+import { requeueLostUploads } from "../../database/uploads.js";
 import { CLOSED_RETENTION_MS } from "../../domain/status.js";
 import { saveProfile } from "../profile.js";
 
@@ -44,6 +45,7 @@ async function savePage(connection, context, page) {
 	if (page.isCursorReset) {
 		await startCursorReset(connection);
 	}
+	await requeueLostUploads(connection, listIdsWithoutFile(page.missions));
 	const changes = await refreshMissions(connection, page, { serverRecords: page.missions });
 	const absentIds = page.hasMore ? [] : await listMissionIdsAbsentFromReset(connection);
 	const removedIds = [...page.removedIds, ...absentIds];
@@ -54,6 +56,13 @@ async function savePage(connection, context, page) {
 		await deleteOldOwnPayments(connection, Date.parse(page.serverTime));
 	}
 	return changes;
+}
+
+function listIdsWithoutFile(missions) {
+	return missions
+		.flatMap(({ media, documents }) => [...media, ...documents])
+		.filter(({ remoteKey }) => !remoteKey)
+		.map(({ id }) => id);
 }
 
 async function deleteExpiredMissions(connection, { adapters, filePaths, store }, serverTimeMs) {

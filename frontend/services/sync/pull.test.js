@@ -45,6 +45,18 @@ test("takes an older record after a cursor reset", async () => {
 	expect((await phone.getMission(id)).notes).toBe("restored");
 });
 
+test("uploads a file again when a cursor reset shows that the server lost it", async () => {
+	const phone = await startPhone();
+	const id = await phone.createMission();
+	await phone.addPhoto(id);
+	await phone.settle();
+
+	await pullPage(phone, { missions: [phone.server.missions.get(id)], isCursorReset: true });
+	await phone.settle();
+
+	expect(phone.server.listRequests("/media")).toHaveLength(2);
+});
+
 test("removes a mission that is absent from a completed reset", async () => {
 	const phone = await startPhone();
 	await phone.createMission();
