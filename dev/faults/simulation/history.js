@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { DEVICE_ACTIONS } from "./deviceActions.js";
 import { DISPATCH_ACTIONS } from "./dispatchActions.js";
 import { EVIDENCE_ACTIONS } from "./evidenceActions.js";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { history } from "./history.js";
 import { createWorld, runStep } from "./world.js";
 

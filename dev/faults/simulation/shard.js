@@ -1,7 +1,7 @@
 // A worker thread that runs its share of the histories against its own server and database.
 // It posts `{failure}` after each history and `{counts}` at the end. Any message to it ends the run.
 import { parentPort, workerData } from "node:worker_threads";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createCounters } from "../support/counters.js";
 import { startFaultStack } from "../support/faultStack.js";
 import { history } from "./history.js";
