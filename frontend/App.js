@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "./components/ErrorBoundary.js";
+import { SheetHost } from "./components/SheetHost.js";
 import { ServicesProvider, useObservable } from "./context/ServicesContext.js";
 import { SessionProvider } from "./context/SessionContext.js";
 import { ThemeProvider } from "./context/ThemeContext.js";
@@ -21,9 +21,9 @@ export function App({ services }) {
 							<ErrorBoundary onError={services.adapters.crashReporter.captureError}>
 								<ToastProvider>
 									<SessionProvider>
-										<BottomSheetModalProvider>
+										<SheetHost>
 											<RootNavigator />
-										</BottomSheetModalProvider>
+										</SheetHost>
 									</SessionProvider>
 								</ToastProvider>
 							</ErrorBoundary>

@@ -1,15 +1,12 @@
-import {
-	BottomSheetBackdrop,
-	BottomSheetFlatList,
-	BottomSheetModal,
-	BottomSheetScrollView,
-} from "@gorhom/bottom-sheet";
-import { useCallback, useEffect, useRef } from "react";
+import { BottomSheetFlatList, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useCallback, useEffect, useEffectEvent, useRef } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../context/ThemeContext.js";
 import { RADIUS, SPACING } from "../theme/tokens.js";
 import { IconTile } from "./IconTile.js";
+import { useOpenSheetRegistration } from "./SheetHost.js";
+import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetParts.js";
 import { Text } from "./Text.js";
 
 const ANIMATION_CONFIG = { duration: 240 };
@@ -41,6 +38,7 @@ function OpenSheet({
 	const modalRef = useRef(null);
 	const unmountedModalRef = useRef(null);
 	const requestClose = isDismissible ? onClose : undefined;
+	useOpenSheetRegistration();
 
 	useEffect(() => {
 		const modal = modalRef.current;
@@ -53,13 +51,15 @@ function OpenSheet({
 		};
 	}, []);
 
+	// The newest listener runs first, so subscribing once keeps the back button on the top sheet.
+	const handleBackPress = useEffectEvent(() => {
+		requestClose?.();
+		return true;
+	});
 	useEffect(() => {
-		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-			requestClose?.();
-			return true;
-		});
+		const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
 		return () => subscription.remove();
-	}, [requestClose]);
+	}, []);
 
 	// A modal unmounted before its opening animation starts would otherwise stay on screen.
 	function handleChange(index) {
@@ -76,15 +76,9 @@ function OpenSheet({
 
 	const renderBackdrop = useCallback(
 		(backdropProps) => (
-			<BottomSheetBackdrop
+			<SheetBackdrop
 				{...backdropProps}
-				appearsOnIndex={0}
-				disappearsOnIndex={-1}
-				opacity={0.6}
-				pressBehavior={isDismissible ? "close" : "none"}
-				accessible={isDismissible}
-				accessibilityLabel="Close"
-				accessibilityHint="Closes this panel"
+				isDismissible={isDismissible}
 				style={[backdropProps.style, { backgroundColor: colors.backdrop }]}
 			/>
 		),
@@ -93,7 +87,8 @@ function OpenSheet({
 
 	const dialogProps = {
 		role: "dialog",
-		"aria-modal": true,
+		// View ignores aria-modal. This also prevents the flattening that drops the escape handler.
+		accessibilityViewIsModal: true,
 		"aria-label": title,
 		onAccessibilityEscape: requestClose,
 	};
@@ -124,6 +119,8 @@ function OpenSheet({
 			enableBlurKeyboardOnGesture
 			keyboardBlurBehavior="restore"
 			backdropComponent={renderBackdrop}
+			backgroundComponent={SheetBackground}
+			handleComponent={SheetHandle}
 			backgroundStyle={[
 				styles.background,
 				{ backgroundColor: colors.card, borderColor: colors.border },

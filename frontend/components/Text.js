@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { Text as NativeText } from "react-native";
 import { useTheme } from "../context/ThemeContext.js";
-import { TYPOGRAPHY } from "../theme/tokens.js";
+import { MAX_FONT_SCALE, TYPOGRAPHY } from "../theme/tokens.js";
 
 const MUTED_VARIANTS = ["secondary", "section"];
 
@@ -11,6 +11,7 @@ export const Text = memo(function Text({ variant = "body", tone, color, style, .
 	const defaultColor = MUTED_VARIANTS.includes(variant) ? colors.muted : colors.text;
 	return (
 		<NativeText
+			maxFontSizeMultiplier={MAX_FONT_SCALE}
 			style={[TYPOGRAPHY[variant], { color: color ?? tones[tone]?.color ?? defaultColor }, style]}
 			{...textProps}
 		/>

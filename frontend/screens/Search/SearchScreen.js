@@ -9,6 +9,7 @@ import { HeaderBar } from "../../components/ScreenHeader.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
 import { Text } from "../../components/Text.js";
 import { TextField } from "../../components/TextField.js";
+import { useAnnouncement } from "../../components/useAnnouncement.js";
 import { toSearchKey } from "../../domain/search.js";
 import { useServerNow } from "../../hooks/useNow.js";
 import { useMissionSearch } from "../../hooks/useSearch.js";
@@ -105,7 +106,11 @@ function ResultList({ text, missions, onAccepted }) {
 	const insets = useSafeAreaInsets();
 	const nowMs = useServerNow();
 	const hasMore = missions.length > RESULT_LIMIT;
+	const summary = hasMore
+		? `First ${RESULT_LIMIT} missions`
+		: formatCount(missions.length, "mission");
 	const listRef = useRef(null);
+	useAnnouncement(summary);
 
 	useEffect(() => {
 		listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -122,10 +127,8 @@ function ResultList({ text, missions, onAccepted }) {
 				</View>
 			)}
 			ListHeaderComponent={
-				<View aria-live="polite" style={styles.count}>
-					<SectionLabel>
-						{hasMore ? `First ${RESULT_LIMIT} missions` : formatCount(missions.length, "mission")}
-					</SectionLabel>
+				<View style={styles.count}>
+					<SectionLabel>{summary}</SectionLabel>
 				</View>
 			}
 			ListFooterComponent={
