@@ -17,6 +17,15 @@ function connectBrowserSocket(url, token) {
 	return new WebSocket(`${url}?${new URLSearchParams({ token })}`);
 }
 
+/** Safari has no idle callback. */
+function waitForIdle() {
+	return new Promise((resolve) =>
+		window.requestIdleCallback
+			? requestIdleCallback(resolve, { timeout: 500 })
+			: setTimeout(resolve),
+	);
+}
+
 /** Returns `{adapters, device}` for the preview. Storage and switches persist across reloads. */
 export function createBrowserAdapters({ apiUrl, initialUrl }) {
 	if (!apiUrl) {
@@ -72,6 +81,7 @@ export function createBrowserAdapters({ apiUrl, initialUrl }) {
 			...shared,
 			apiUrl,
 			appVersion: frontendManifest.version,
+			appState: { ...shared.appState, waitForIdle },
 			sqlite,
 			images: { resize },
 			viewCapture: { capturePng },

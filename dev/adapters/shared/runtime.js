@@ -41,7 +41,11 @@ export function createRuntime({ hardware, clock, uris, initialUrl, sendRequest, 
 			clear: () => storage.del(TOKEN_KEY),
 		},
 		network: { isOnline: async () => switches.isOnline, subscribe: events.network.subscribe },
-		appState: { isActive: () => switches.isActive, subscribe: events.appState.subscribe },
+		appState: {
+			isActive: () => switches.isActive,
+			waitForIdle: async () => {},
+			subscribe: events.appState.subscribe,
+		},
 		camera: createPermission(hardware, "camera"),
 		printing: {
 			async viewPdf(uri) {

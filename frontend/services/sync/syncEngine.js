@@ -106,6 +106,8 @@ export async function createSyncEngine(dependencies) {
 	}
 
 	async function handleLocalWrite() {
+		// The screen shows the write before a request or a PDF takes the JavaScript thread.
+		await appState.waitForIdle();
 		builds.request();
 		// With no network the operations stay unsent, so that later edits still merge into them.
 		if (await network.isOnline()) {

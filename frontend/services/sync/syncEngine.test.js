@@ -1,5 +1,5 @@
 import { createProblem } from "../../jest/scriptedServer.js";
-import { startPhone } from "../../jest/startPhone.js";
+import { MISSION_INPUT, startPhone } from "../../jest/startPhone.js";
 import { HOUR_MS, MINUTE_MS } from "../../utils/time.js";
 
 test.each(["/sync", "/media"])("retries %s on time after the clock is set back", async (path) => {
@@ -16,4 +16,19 @@ test.each(["/sync", "/media"])("retries %s on time after the clock is set back",
 	await phone.settle();
 
 	expect((await phone.services.queue.count()).pendingCount).toBe(0);
+});
+
+test("sends a local write once the JavaScript thread is idle", async () => {
+	const phone = await startPhone();
+	let reportIdle;
+	phone.app.adapters.appState.waitForIdle = () => new Promise((resolve) => (reportIdle = resolve));
+	const countPending = async () => (await phone.services.queue.count()).pendingCount;
+
+	await phone.services.missions.create(MISSION_INPUT);
+	await new Promise(setImmediate);
+	expect(await countPending()).toBe(1);
+
+	reportIdle();
+	await new Promise(setImmediate);
+	expect(await countPending()).toBe(0);
 });
