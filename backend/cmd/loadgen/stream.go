@@ -12,8 +12,8 @@ import (
 	"github.com/gorilla/websocket"
 )
 
-// Later messages are dropped, because nothing reads an idle stream.
-const maxQueuedMessages = 16
+// Later messages are dropped, so that an idle stream keeps answering pings.
+const maxQueuedMessages = 512
 
 type message struct {
 	text       string

@@ -21,11 +21,12 @@ type Summary struct {
 
 	busyUserID uuid.UUID
 	eventCount int
+	version    int
 }
 
 // Summarize returns the mission's current Summary.
 func (m *Mission) Summarize() Summary {
-	summary := Summary{Status: m.Status, busyUserID: m.getBusyUserID(), eventCount: len(m.Events)}
+	summary := Summary{Status: m.Status, busyUserID: m.getBusyUserID(), eventCount: len(m.Events), version: m.Version}
 	if m.AssigneeID != nil {
 		summary.AssigneeID = *m.AssigneeID
 	}
@@ -47,6 +48,8 @@ type Change struct {
 	Previous Summary
 	// Now is the server's time.
 	Now time.Time
+	// HasWebhook is true if the company had a webhook URL when the mission was read.
+	HasWebhook bool
 
 	companyID    uuid.UUID
 	missionID    uuid.UUID

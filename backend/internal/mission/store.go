@@ -41,38 +41,50 @@ func (s *Store) AddObserver(observer Observer) {
 
 // Get returns a mission of the company. The caller checks the user's access.
 func (s *Store) Get(ctx context.Context, companyID, missionID uuid.UUID) (*Mission, error) {
-	m, _, err := s.queryMission(ctx, `id = $2`, companyID, missionID)
-	return m, err
+	return s.queryMission(ctx, `id = $2`, companyID, missionID)
 }
 
 // GetByPlatformReference returns the platform mission with a normalised reference.
 func (s *Store) GetByPlatformReference(ctx context.Context, companyID uuid.UUID, reference string) (*Mission, error) {
-	m, _, err := s.queryMission(ctx, `source = 'platform' AND reference = $2`, companyID, reference)
-	return m, err
+	return s.queryMission(ctx, `source = 'platform' AND reference = $2`, companyID, reference)
 }
 
 // GetByMediaID returns the mission that holds a media record.
 func (s *Store) GetByMediaID(ctx context.Context, companyID, mediaID uuid.UUID) (*Mission, error) {
-	m, _, err := s.queryMission(ctx,
+	return s.queryMission(ctx,
 		`id = (SELECT mission_id FROM mission_media WHERE company_id = $1 AND id = $2)`, companyID, mediaID)
-	return m, err
 }
 
-// queryMission returns a mission and its stored JSON. In condition, $1 is companyID and $2 is argument.
-func (s *Store) queryMission(ctx context.Context, condition string, companyID uuid.UUID, argument any) (*Mission, []byte, error) {
-	var m Mission
-	var record []byte
-	err := s.pool.QueryRow(ctx,
-		`SELECT record, holder_ids, field_versions FROM missions WHERE company_id = $1 AND `+condition,
-		companyID, argument).Scan(&record, &m.holderIDs, &m.fieldVersions)
+// queryMission returns one mission. In condition, $1 is companyID and $2 is argument.
+func (s *Store) queryMission(ctx context.Context, condition string, companyID uuid.UUID, argument any) (*Mission, error) {
+	var row missionRow
+	err := s.pool.QueryRow(ctx, `SELECT `+missionColumns+` FROM missions WHERE company_id = $1 AND `+condition, companyID, argument).
+		Scan(row.listTargets()...)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return nil, nil, ErrNotFound
+		return nil, ErrNotFound
 	}
 	if err != nil {
-		return nil, nil, fmt.Errorf("read mission: %w", err)
+		return nil, fmt.Errorf("read mission: %w", err)
 	}
-	if err := json.Unmarshal(record, &m); err != nil {
-		return nil, nil, fmt.Errorf("decode stored mission: %w", err)
+	return row.decode()
+}
+
+const missionColumns = `record, holder_ids, field_versions`
+
+type missionRow struct {
+	record        []byte
+	holderIDs     []uuid.UUID
+	fieldVersions map[string]int
+}
+
+func (r *missionRow) listTargets() []any {
+	return []any{&r.record, &r.holderIDs, &r.fieldVersions}
+}
+
+func (r *missionRow) decode() (*Mission, error) {
+	m := &Mission{holderIDs: r.holderIDs, fieldVersions: r.fieldVersions}
+	if err := json.Unmarshal(r.record, m); err != nil {
+		return nil, fmt.Errorf("decode stored mission: %w", err)
 	}
-	return &m, record, nil
+	return m, nil
 }

@@ -62,13 +62,20 @@ func (s *Store) Write(ctx context.Context, companyID, missionID uuid.UUID, apply
 }
 
 func (s *Store) beginChange(ctx context.Context, companyID, missionID uuid.UUID) (*Change, error) {
-	stored, record, err := s.queryMission(ctx, `id = $2`, companyID, missionID)
-	if err != nil && !errors.Is(err, ErrNotFound) {
-		return nil, err
+	change := &Change{Now: s.now(), companyID: companyID, missionID: missionID}
+	var row missionRow
+	err := s.pool.QueryRow(ctx, `
+		SELECT `+missionColumns+`, webhook_url IS NOT NULL
+		FROM companies LEFT JOIN missions ON company_id = $1 AND missions.id = $2
+		WHERE companies.id = $1`, companyID, missionID).Scan(append(row.listTargets(), &change.HasWebhook)...)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return nil, fmt.Errorf("read mission: %w", err)
 	}
-	change := &Change{Mission: stored, Now: s.now(), companyID: companyID, missionID: missionID, storedRecord: record}
-	if stored != nil {
-		change.Previous = stored.Summarize()
+	if row.record != nil {
+		if change.Mission, err = row.decode(); err != nil {
+			return nil, err
+		}
+		change.Previous, change.storedRecord = change.Mission.Summarize(), row.record
 	}
 	return change, nil
 }
@@ -104,6 +111,10 @@ func (s *Store) commitChange(change *Change) error {
 func (c *Change) isModified() (bool, error) {
 	if c.Mission == nil || c.storedRecord == nil {
 		return c.Mission != nil, nil
+	}
+	// Most changes raise the version, which saves encoding the mission for the comparison.
+	if c.Mission.Version != c.Previous.version {
+		return true, nil
 	}
 	record, err := json.Marshal(c.Mission)
 	if err != nil {
@@ -147,8 +158,9 @@ func queueMissionWrite(batch *pgx.Batch, change *Change) error {
 			viewer_ids = excluded.viewer_ids, closed_at = excluded.closed_at, field_versions = excluded.field_versions,
 			record = excluded.record
 		RETURNING change_sequence`,
-		m.CompanyID, m.ID, expectedSequence, m.Reference, m.Source, m.Status, m.AssigneeID, toNullUUID(summary.OfferedToID),
-		toNullUUID(summary.busyUserID), m.holderIDs, m.listViewerIDs(), m.ClosedAt, m.fieldVersions, recordTail,
+		m.CompanyID, m.ID, expectedSequence, m.Reference, m.Source, m.Status, toNullUUID(summary.AssigneeID),
+		toNullUUID(summary.OfferedToID), toNullUUID(summary.busyUserID), m.holderIDs, m.listViewerIDs(),
+		m.ClosedAt, m.fieldVersions, recordTail,
 	).QueryRow(func(row pgx.Row) error { return row.Scan(&m.ChangeSequence) })
 	return nil
 }

@@ -53,12 +53,18 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	return pool, nil
 }
 
-// registerTypes makes timestamps scan in UTC, so that JSON does not depend on the server's time zone.
+// registerTypes installs uuidCodec, and makes timestamps scan in UTC, so that JSON does not depend
+// on the server's time zone.
 func registerTypes(_ context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	uuidType := &pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}}
+	connection.TypeMap().RegisterTypes([]*pgtype.Type{
+		uuidType,
+		{Name: "_uuid", OID: pgtype.UUIDArrayOID, Codec: &pgtype.ArrayCodec{ElementType: uuidType}},
 	})
 	return nil
 }

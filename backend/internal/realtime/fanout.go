@@ -16,7 +16,9 @@ const (
 	channelPrefix      = "layby:company:"
 	maxQueuedEnvelopes = 8192
 	maxPipelineLength  = 256
-	redisTimeout       = 2 * time.Second
+	// The pause after a publish lets a busy instance send many envelopes per round trip.
+	publishInterval = 5 * time.Millisecond
+	redisTimeout    = 2 * time.Second
 )
 
 // envelope is an event or a disconnect request on its way to other instances.
@@ -108,6 +110,9 @@ func (f *fanOut) publishEnvelopes() {
 				f.logger.Warn("Redis publish failed; other instances miss events until it recovers", "error", err)
 			}
 			isFailing = err != nil
+			if len(f.outbox) < maxPipelineLength {
+				time.Sleep(publishInterval)
+			}
 		case <-f.stopped:
 			for len(f.outbox) > 0 {
 				if f.publishPipeline(<-f.outbox) != nil {

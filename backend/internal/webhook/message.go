@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"layby/internal/mission"
 	"layby/internal/worker"
@@ -39,6 +38,9 @@ type jobPayload struct {
 // NewObserver returns the observer that queues a change's messages in the change's transaction.
 func NewObserver(jobs *worker.Worker) mission.Observer {
 	return func(change *mission.Change) {
+		if !change.HasWebhook {
+			return
+		}
 		for _, payload := range listPayloads(change) {
 			queueJob(change, jobs, payload)
 		}
@@ -65,22 +67,15 @@ func listPayloads(change *mission.Change) []jobPayload {
 	return payloads
 }
 
-// queueJob writes its own INSERT, because only SQL has the final changeSequence at this point, and
-// can skip a company without a webhook URL at no extra round trip.
+// queueJob writes its own INSERT, because only SQL has the final changeSequence at this point.
 func queueJob(change *mission.Change, jobs *worker.Worker, payload jobPayload) {
 	job := worker.NewJob(JobKind, payload)
 	change.Queue(`
 		INSERT INTO jobs (id, kind, payload, run_at)
-		SELECT $1, $2, $3::jsonb || jsonb_build_object('missionRecord',
-			(SELECT record FROM missions WHERE company_id = $4 AND id = $5)), now()
-		FROM companies WHERE id = $4 AND webhook_url IS NOT NULL`,
-		job.ID, job.Kind, payload, payload.CompanyID, change.Mission.ID,
-	).Exec(func(tag pgconn.CommandTag) error {
-		if tag.RowsAffected() > 0 {
-			change.AfterCommit(func(context.Context) { jobs.Enqueue(job) })
-		}
-		return nil
-	})
+		SELECT $1, $2, $3::jsonb || jsonb_build_object('missionRecord', record), now()
+		FROM missions WHERE company_id = $4 AND id = $5`,
+		job.ID, job.Kind, payload, payload.CompanyID, change.Mission.ID)
+	change.AfterCommit(func(context.Context) { jobs.Enqueue(job) })
 }
 
 func (p jobPayload) encodeBody() ([]byte, error) {
