@@ -97,6 +97,27 @@ test("retries a failed PDF build", async () => {
 	expect((await phone.getMission(id)).documents[0].upload.isBuilt).toBe(true);
 });
 
+test("retries a PDF build that never answers", async () => {
+	const phone = await startPhone();
+	const id = await phone.createMission();
+	const printingStarted = new Promise((resolve) => {
+		jest.spyOn(phone.app.adapters.printing, "createPdf").mockImplementationOnce(() => {
+			resolve();
+			return new Promise(() => {});
+		});
+	});
+	await phone.services.steps.arrive(id);
+	phone.services.sync.requestBuilds();
+	await printingStarted;
+
+	phone.device.advanceTime(120_000);
+	await phone.settle();
+	phone.device.advanceTime(10_000);
+	await phone.settle();
+
+	expect((await phone.getMission(id)).documents[0].upload.isBuilt).toBe(true);
+});
+
 test("finishes a PDF build that a kill interrupted", async () => {
 	const phone = await startPhone();
 	const id = await phone.createMission();

@@ -1,6 +1,7 @@
 import { AppError } from "../domain/errors.js";
 import { createObservable } from "../utils/observable.js";
 import { MINUTE_MS, SECOND_MS } from "../utils/time.js";
+import { withTimeout } from "../utils/withTimeout.js";
 
 const RECENT_AGE_MS = 5 * MINUTE_MS;
 const FALLBACK_AGE_MS = MINUTE_MS;
@@ -11,19 +12,10 @@ export function createPositionService({ adapters: { location, clock } }) {
 	const position = createObservable(null);
 	let unsubscribe = null;
 
-	function getCurrentWithTimeout(options) {
-		return new Promise((resolve) => {
-			const timerId = clock.setTimeout(() => resolve(null), LOCATE_TIMEOUT_MS);
-			location
-				.getCurrent(options)
-				.then(resolve, () => resolve(null))
-				.finally(() => clock.clearTimeout(timerId));
-		});
-	}
-
 	async function readPosition(options) {
-		const reading =
-			(await getCurrentWithTimeout(options)) ?? (await location.getLastKnown(FALLBACK_AGE_MS));
+		const reading = await withTimeout(clock, LOCATE_TIMEOUT_MS, location.getCurrent(options)).catch(
+			() => location.getLastKnown(FALLBACK_AGE_MS),
+		);
 		if (reading) {
 			position.set(reading);
 		}

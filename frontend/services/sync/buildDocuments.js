@@ -6,9 +6,14 @@ import {
 	postponeUpload,
 } from "../../database/uploads.js";
 import { getDocumentMedia, renderDocumentHtml } from "../../pdf/renderDocumentHtml.js";
+import { MINUTE_MS } from "../../utils/time.js";
+import { withTimeout } from "../../utils/withTimeout.js";
 import { isDrawing } from "../filePaths.js";
 import { planRetry, recordFailure } from "./failures.js";
 import { changeUpload } from "./upload.js";
+
+// Printing uses a web view, which the system can end without an answer.
+const PRINT_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Builds each PDF that is due. A failed build is retried like a failed upload. */
 export async function buildDocuments(context) {
@@ -53,7 +58,11 @@ async function buildPdf(context, upload) {
 		images: await loadImages(context, mediaItems),
 		generatedAt: upload.createdAt,
 	});
-	const { uri, pageCount } = await adapters.printing.createPdf(html);
+	const { uri, pageCount } = await withTimeout(
+		adapters.clock,
+		PRINT_TIMEOUT_MS,
+		adapters.printing.createPdf(html),
+	);
 	const path = filePaths.getDocumentPath(snapshot, upload);
 	await adapters.files.store(uri, path);
 	return { path, pageCount };
