@@ -46,6 +46,17 @@ test.describe("records", () => {
 		expectRejection(await pushOne(technician, operation), "validation_failed");
 	});
 
+	test("rejects a signature without a stroke", async ({ technician, seedMission }) => {
+		const record = {
+			kind: "signature",
+			category: "mission",
+			signer: "member",
+			signerName: "Amelia",
+		};
+		const result = await pushOne(technician, buildMediaCreate(await seedMission(), record));
+		expect(result).toMatchObject({ outcome: "rejected", errors: [{ field: "annotations" }] });
+	});
+
 	test("reserves 7 of a tow's 60 media for Finish", async ({ technician, seedMission }) => {
 		const mission = await seedMission();
 		const operations = Array.from({ length: 54 }, () =>

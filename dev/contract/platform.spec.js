@@ -10,6 +10,22 @@ test("creates an unassigned mission", async ({ platform }) => {
 	});
 });
 
+test("stores null as an empty text", async ({ platform }) => {
+	const input = buildMissionInput({
+		member: { name: "Amelia", phone: null },
+		notes: null,
+		createdAt: null,
+	});
+	expect(await platform.createMission(input)).toMatchObject({ member: { phone: "" }, notes: "" });
+});
+
+test("refuses an unknown field by name", async ({ platform }) => {
+	const input = buildMissionInput({ member: { name: "Amelia", mobile: "07700 900412" } });
+	await expect(platform.createMission(input)).rejects.toThrow(
+		"member.mobile: is not a known field",
+	);
+});
+
 test("returns the first mission for a repeated reference", async ({ platform }) => {
 	const input = buildMissionInput();
 	const expected = await platform.createMission(input);

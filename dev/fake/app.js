@@ -20,6 +20,10 @@ function createRouteHandler(state, operation) {
 		const body = operation.isMultipart ? { ...request.body, file: file?.fieldname } : request.body;
 		operation.checkParameters(parameters);
 		operation.checkBody(body);
+		// A platform is told of input that would be dropped. A phone's queued work is never refused for it.
+		if (operation.securitySchemes.includes("platformKey")) {
+			operation.rejectUnknownFields(body);
+		}
 
 		const context = { ...response.locals.caller, state, parameters, body, file, response };
 		const result = await HANDLERS[operation.operationId](context);

@@ -6,11 +6,11 @@ import { createFieldProblem, parseOptionalEmail, requireLine } from "./problem.j
 
 const MERGED_FIELDS = ["member", "vehicle", "typeData"];
 
-function normalizeStop({ address = "", lat = null, lng = null }, field) {
+function normalizeStop({ address, lat = null, lng = null }, field) {
 	if ((lat === null) !== (lng === null)) {
 		throw createFieldProblem(`${field}.${lat === null ? "lat" : "lng"}`, "is required");
 	}
-	return { address: normalizeLine(address), lat, lng };
+	return { address: normalizeLine(address ?? ""), lat, lng };
 }
 
 function normalizeDestination(destination) {
@@ -22,7 +22,7 @@ function normalizeDestination(destination) {
 }
 
 /** Returns the normal form of the mission's typed details, or throws for the first invalid one. */
-export function normalizeDetails({ type, reference, member, vehicle, pickup, destination }) {
+export function normalizeDetails({ type, reference, member, vehicle, pickup, destination, notes }) {
 	if (pickup.lat == null) {
 		requireLine(pickup.address, "pickup.address");
 	}
@@ -30,17 +30,18 @@ export function normalizeDetails({ type, reference, member, vehicle, pickup, des
 		reference: requireLine(reference, "reference"),
 		member: {
 			name: requireLine(member.name, "member.name"),
-			phone: normalizeLine(member.phone),
+			phone: normalizeLine(member.phone ?? ""),
 			email: parseOptionalEmail(member.email, "member.email"),
 		},
 		vehicle: {
 			plate: normalizePlate(requireLine(vehicle.plate, "vehicle.plate")),
-			make: normalizeLine(vehicle.make),
-			model: normalizeLine(vehicle.model),
+			make: normalizeLine(vehicle.make ?? ""),
+			model: normalizeLine(vehicle.model ?? ""),
 			vin: normalizePlate(vehicle.vin ?? "") || null,
 		},
 		pickup: normalizeStop(pickup, "pickup"),
 		destination: hasDestination(type) ? normalizeDestination(destination) : null,
+		notes: notes ?? "",
 	};
 }
 

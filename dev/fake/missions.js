@@ -85,7 +85,10 @@ function checkRepairLink(context, { type, repairMissionId }) {
 export function addMission(context, operation, assignee) {
 	const { company, user = SERVER_ACTOR } = context;
 	checkRepairLink(context, operation.payload);
-	const payload = { createdAt: getTimestamp(), ...operation.payload };
+	const payload = {
+		...operation.payload,
+		createdAt: operation.payload.createdAt ?? getTimestamp(),
+	};
 	const created = applySyncOp(null, { ...operation, payload }, { company, user });
 	const mission = {
 		...created,

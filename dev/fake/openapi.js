@@ -64,8 +64,19 @@ function createParameterCheck(references) {
 	return createCheck(textValidator, schema, "parameters");
 }
 
+function rejectUnknownFields(schema, value, pathPrefix = "") {
+	const { properties = {} } = resolveReference(schema) ?? {};
+	for (const name of value?.constructor === Object ? Object.keys(value) : []) {
+		if (!Object.hasOwn(properties, name)) {
+			throw createFieldProblem(pathPrefix + name, "is not a known field");
+		}
+		rejectUnknownFields(properties[name], value[name], `${pathPrefix}${name}.`);
+	}
+}
+
 function describeOperation(template, method, operation, sharedParameters) {
 	const content = resolveReference(operation.requestBody)?.content ?? {};
+	const jsonSchema = content["application/json"]?.schema;
 	const formSchema = content["multipart/form-data"]?.schema;
 	const resultSchema = resolveReference(operation.responses[200])?.content?.["application/json"];
 	return {
@@ -77,7 +88,8 @@ function describeOperation(template, method, operation, sharedParameters) {
 		checkParameters: createParameterCheck([...sharedParameters, ...(operation.parameters ?? [])]),
 		checkBody: formSchema
 			? createCheck(textValidator, formSchema, "body")
-			: createCheck(jsonValidator, content["application/json"]?.schema, "body"),
+			: createCheck(jsonValidator, jsonSchema, "body"),
+		rejectUnknownFields: (body) => rejectUnknownFields(jsonSchema, body),
 		checkResult: createCheck(jsonValidator, resultSchema?.schema, "result"),
 	};
 }

@@ -49,6 +49,11 @@ export function createMedia(context, mission, operation) {
 	if (payload.kind === "signature") {
 		requireLine(payload.signer, "signer");
 		requireLine(payload.signerName, "signerName");
+		if (
+			!payload.annotations.some(({ tool, path = "" }) => tool === "pen" && /[LQCA]/i.test(path))
+		) {
+			throw createFieldProblem("annotations", "must hold a pen stroke for a signature");
+		}
 	}
 	checkAnnotationSize(payload);
 	requireEvidenceRight(mission, user);
