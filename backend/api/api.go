@@ -51,7 +51,7 @@ func validateUUID(value string) error {
 func validateDateTime(value string) error {
 	var parsed time.Time
 	if err := parsed.UnmarshalText([]byte(value)); err != nil {
-		return errors.New("not an RFC 3339 time")
+		return errors.New("not an RFC 3339 time, such as 2027-01-10T08:00:00Z")
 	}
 	if year := parsed.UTC().Year(); year < 1 || year > 9999 {
 		return errors.New("year is outside 1 to 9999")

@@ -48,14 +48,8 @@ func (s *Service) ListInvitations(ctx context.Context, companyID uuid.UUID) ([]I
 // another company too, so that the inviter learns nothing about it.
 func (s *Service) Invite(ctx context.Context, inviter company.User, typedEmail, typedName string, role company.Role) (Invitation, error) {
 	var fields problem.FieldErrors
-	email, isValid := text.NormalizeEmail(typedEmail)
-	if !isValid {
-		fields.Add("email", "is not an e-mail address")
-	}
-	displayName := text.NormalizeLine(typedName)
-	if displayName == "" {
-		fields.Add("displayName", "is required")
-	}
+	email := text.RequireEmail(typedEmail, "email", &fields)
+	displayName := text.RequireLine(typedName, "displayName", &fields)
 	if err := fields.Err(); err != nil {
 		return Invitation{}, err
 	}

@@ -16,6 +16,8 @@ import (
 	"time"
 
 	"github.com/bojanz/currency"
+
+	"layby/internal/text"
 )
 
 const (
@@ -57,8 +59,7 @@ type Client struct {
 
 // NewClient returns a client. urlTemplate may hold {terminalId}.
 func NewClient(urlTemplate, apiKey string) (*Client, error) {
-	parsed, err := url.Parse(strings.ReplaceAll(urlTemplate, terminalPlaceholder, "terminal"))
-	if err != nil || (parsed.Scheme != "https" && parsed.Scheme != "http") || parsed.Host == "" {
+	if !text.IsHTTPURL(strings.ReplaceAll(urlTemplate, terminalPlaceholder, "terminal")) {
 		return nil, errors.New("CARD_TERMINAL_URL is not an http or https URL")
 	}
 	// A request on an idle connection that the peer has just closed would have an unknown outcome.

@@ -28,17 +28,17 @@ func (p *SettingsPatch) normalize() error {
 		p.Name = new(normalizeName(*p.Name, "name", &fields))
 	}
 	if p.PlatformEmail != nil {
-		p.PlatformEmail = new(normalizeEmail(*p.PlatformEmail, "platformEmail", &fields))
+		p.PlatformEmail = new(text.RequireEmail(*p.PlatformEmail, "platformEmail", &fields))
 	}
 	if p.Currency != nil {
 		p.Currency = new(normalizeCurrency(*p.Currency, &fields))
 	}
 	if p.Contact != nil {
-		contact := Contact{Address: text.NormalizeLine(p.Contact.Address), Phone: text.NormalizeLine(p.Contact.Phone)}
-		if strings.TrimSpace(p.Contact.Email) != "" {
-			contact.Email = normalizeEmail(p.Contact.Email, "contact.email", &fields)
+		p.Contact = &Contact{
+			Address: text.NormalizeLine(p.Contact.Address),
+			Phone:   text.NormalizeLine(p.Contact.Phone),
+			Email:   text.NormalizeOptionalEmail(p.Contact.Email, "contact.email", &fields),
 		}
-		p.Contact = &contact
 	}
 	return fields.Err()
 }
@@ -106,14 +106,6 @@ func (s *Store) UpdateUser(ctx context.Context, companyID, userID uuid.UUID, pat
 		return User{}, err
 	}
 	return row.build(s.hasTerminalEndpoint), nil
-}
-
-func normalizeEmail(input, field string, fields *problem.FieldErrors) string {
-	email, isValid := text.NormalizeEmail(input)
-	if !isValid {
-		fields.Add(field, "is not an e-mail address")
-	}
-	return email
 }
 
 func normalizeCurrency(input string, fields *problem.FieldErrors) string {

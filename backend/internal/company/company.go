@@ -130,6 +130,14 @@ func (a *Account) RequireDispatcher() error {
 	return a.RequireDispatchModule()
 }
 
+// RequireDispatchModule returns a refusal unless the dispatch module is on for the user, in any role.
+func (a *Account) RequireDispatchModule() error {
+	if !a.GetModules().Dispatch {
+		return problem.New(problem.ModuleDisabled, "the dispatch module is off")
+	}
+	return nil
+}
+
 // RequireAdmin returns a refusal unless the user is an administrator.
 func (a *Account) RequireAdmin() error {
 	if a.User.Role != RoleAdmin {

@@ -6,7 +6,6 @@ import (
 	"crypto/sha256"
 	"encoding/base64"
 	"fmt"
-	"net/url"
 	"strings"
 	"unicode/utf8"
 
@@ -37,7 +36,7 @@ func CreateCompany(ctx context.Context, db postgres.Querier, input NewCompany) (
 	var fields problem.FieldErrors
 	name := normalizeName(input.Name, "name", &fields)
 	currencyCode := normalizeCurrency(input.Currency, &fields)
-	platformEmail := normalizeEmail(input.PlatformEmail, "platformEmail", &fields)
+	platformEmail := text.RequireEmail(input.PlatformEmail, "platformEmail", &fields)
 	if err := fields.Err(); err != nil {
 		return uuid.Nil, "", err
 	}
@@ -69,8 +68,7 @@ func RotatePlatformKey(ctx context.Context, db postgres.Querier, companyID uuid.
 func SetWebhook(ctx context.Context, db postgres.Querier, companyID uuid.UUID, webhookURL string) (string, error) {
 	var secret string
 	if webhookURL != "" {
-		parsed, err := url.Parse(webhookURL)
-		if err != nil || (parsed.Scheme != "https" && parsed.Scheme != "http") || parsed.Host == "" {
+		if !text.IsHTTPURL(webhookURL) {
 			return "", problem.NewInvalidField("webhookUrl", "is not an http or https URL")
 		}
 		key := make([]byte, webhookSecretBytes)
@@ -96,7 +94,7 @@ type NewUser struct {
 func CreateUser(ctx context.Context, db postgres.Querier, input NewUser) (uuid.UUID, error) {
 	var fields problem.FieldErrors
 	displayName := normalizeName(input.DisplayName, "displayName", &fields)
-	email := normalizeEmail(input.Email, "email", &fields)
+	email := text.RequireEmail(input.Email, "email", &fields)
 	if input.Role != RoleTechnician && input.Role != RoleDispatcher && input.Role != RoleAdmin {
 		fields.Add("role", "must be technician, dispatcher or admin")
 	}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -99,6 +100,12 @@ func (s *Store) ListUsers(ctx context.Context, companyID uuid.UUID) ([]User, err
 		return nil, fmt.Errorf("list users: %w", err)
 	}
 	return users, nil
+}
+
+// ListTechnicians returns the company's active users with the technician role, by name.
+func (s *Store) ListTechnicians(ctx context.Context, companyID uuid.UUID) ([]User, error) {
+	users, err := s.ListUsers(ctx, companyID)
+	return slices.DeleteFunc(users, func(user User) bool { return !user.IsActive || user.Role != RoleTechnician }), err
 }
 
 func wrapQueryError(err error, entity string) error {

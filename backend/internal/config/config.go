@@ -3,9 +3,10 @@ package config
 
 import (
 	"fmt"
-	"net/url"
 
 	"github.com/caarlos0/env/v11"
+
+	"layby/internal/text"
 )
 
 const minJWTSecretBytes = 32
@@ -42,7 +43,7 @@ func Load() (Config, error) {
 	if len(config.JWTSecret) < minJWTSecretBytes {
 		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes; it needs at least %d", len(config.JWTSecret), minJWTSecretBytes)
 	}
-	if parsed, err := url.Parse(config.PublicURL); err != nil || (parsed.Scheme != "https" && parsed.Scheme != "http") || parsed.Host == "" {
+	if !text.IsHTTPURL(config.PublicURL) {
 		return Config{}, fmt.Errorf("PUBLIC_URL %q is not an http or https URL", config.PublicURL)
 	}
 	return config, nil

@@ -7,6 +7,8 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+
+	"layby/internal/text"
 )
 
 // maxAddressLength is the API's limit on single-line text, in characters.
@@ -51,7 +53,7 @@ func (g *Geocoder) ReverseGeocode(ctx context.Context, position Coordinates) (Lo
 
 // ForwardGeocode returns the best match for a typed address.
 func (g *Geocoder) ForwardGeocode(ctx context.Context, address string) (Location, error) {
-	address = strings.Join(strings.Fields(address), " ")
+	address = text.NormalizeLine(address)
 	if address == "" {
 		return Location{}, ErrNoResult
 	}

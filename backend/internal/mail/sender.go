@@ -13,6 +13,8 @@ import (
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
+
+	"layby/internal/text"
 )
 
 // smtpTimeout is one deadline for a whole message, so it allows for a 15 MiB attachment.
@@ -135,7 +137,7 @@ func (s *Sender) encodeMessage(message Message) (*gomail.Msg, error) {
 	if replyTo, err := netmail.ParseAddress(message.ReplyTo); err == nil {
 		encoded.ReplyToMailAddress(replyTo)
 	}
-	encoded.Subject(strings.Join(strings.Fields(message.Subject), " "))
+	encoded.Subject(text.NormalizeLine(message.Subject))
 	encoded.SetMessageIDWithValue(message.ID + s.from.Address[strings.LastIndex(s.from.Address, "@"):])
 	encoded.SetGenHeader("Auto-Submitted", "auto-generated")
 

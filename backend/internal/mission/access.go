@@ -49,3 +49,11 @@ func (m *Mission) CheckEditRight(userID uuid.UUID) error {
 	}
 	return nil
 }
+
+// RequireOpen returns a refusal when IsClosed is true.
+func (m *Mission) RequireOpen() error {
+	if m.IsClosed() {
+		return problem.New(problem.MissionClosed, "the mission is %s", m.Status)
+	}
+	return nil
+}

@@ -89,14 +89,14 @@ func (c *Change) Create(input Input, origin Origin) error {
 // writes through no pointer, so it is safe on a shallow copy.
 func (m *Mission) normalizeDetails() error {
 	var fields problem.FieldErrors
-	m.Reference = requireText(m.Reference, "reference", &fields)
+	m.Reference = text.RequireLine(m.Reference, "reference", &fields)
 	m.Member = Member{
-		Name:  requireText(m.Member.Name, "member.name", &fields),
+		Name:  text.RequireLine(m.Member.Name, "member.name", &fields),
 		Phone: text.NormalizeLine(m.Member.Phone),
-		Email: normalizeOptionalEmail(m.Member.Email, "member.email", &fields),
+		Email: text.NormalizeOptionalEmail(m.Member.Email, "member.email", &fields),
 	}
 	m.Vehicle = Vehicle{
-		Plate: requireText(text.NormalizePlate(m.Vehicle.Plate), "vehicle.plate", &fields),
+		Plate: text.RequireLine(text.NormalizePlate(m.Vehicle.Plate), "vehicle.plate", &fields),
 		Make:  text.NormalizeLine(m.Vehicle.Make),
 		Model: text.NormalizeLine(m.Vehicle.Model),
 		VIN:   normalizeVIN(m.Vehicle.VIN),
@@ -116,30 +116,14 @@ func (m *Mission) normalizeDetails() error {
 	default:
 		checkCoordinates(m.Destination.Lat, m.Destination.Lng, "destination", &fields)
 		m.Destination = &Destination{
-			GarageName: requireText(m.Destination.GarageName, "destination.garageName", &fields),
+			GarageName: text.RequireLine(m.Destination.GarageName, "destination.garageName", &fields),
 			Address:    text.NormalizeLine(m.Destination.Address),
 			Lat:        m.Destination.Lat,
 			Lng:        m.Destination.Lng,
-			Email:      normalizeOptionalEmail(m.Destination.Email, "destination.email", &fields),
+			Email:      text.NormalizeOptionalEmail(m.Destination.Email, "destination.email", &fields),
 		}
 	}
 	return fields.Err()
-}
-
-func requireText(input, field string, fields *problem.FieldErrors) string {
-	line := text.NormalizeLine(input)
-	if line == "" {
-		fields.Add(field, "is required")
-	}
-	return line
-}
-
-func normalizeOptionalEmail(input, field string, fields *problem.FieldErrors) string {
-	email, isValid := text.NormalizeEmail(input)
-	if email != "" && !isValid {
-		fields.Add(field, "is not an e-mail address")
-	}
-	return email
 }
 
 func normalizeVIN(input *string) *string {

@@ -86,11 +86,3 @@ func (c *Change) Cancel(reason string) error {
 	c.Move(StatusCancelled, event)
 	return nil
 }
-
-// RequireOpen returns a refusal when IsClosed is true.
-func (m *Mission) RequireOpen() error {
-	if m.IsClosed() {
-		return problem.New(problem.MissionClosed, "the mission is %s", m.Status)
-	}
-	return nil
-}

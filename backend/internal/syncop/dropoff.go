@@ -17,16 +17,9 @@ type dropOffInput struct {
 
 func (input *dropOffInput) normalize() error {
 	var faults problem.FieldErrors
-	if input.VehicleLocation = text.NormalizeLine(input.VehicleLocation); input.VehicleLocation == "" {
-		faults.Add("vehicleLocation", "is required")
-	}
-	if input.KeyLocation = text.NormalizeLine(input.KeyLocation); input.KeyLocation == "" {
-		faults.Add("keyLocation", "is required")
-	}
-	var isValid bool
-	if input.Email, isValid = text.NormalizeEmail(input.Email); !isValid {
-		faults.Add("email", "is not an e-mail address")
-	}
+	input.VehicleLocation = text.RequireLine(input.VehicleLocation, "vehicleLocation", &faults)
+	input.KeyLocation = text.RequireLine(input.KeyLocation, "keyLocation", &faults)
+	input.Email = text.RequireEmail(input.Email, "email", &faults)
 	return faults.Err()
 }
 

@@ -27,6 +27,8 @@ func FuzzPush(f *testing.F) {
 		apitest.NewOperation("media", "delete", seedID, object{"missionId": seedID}),
 		apitest.NewOperation("user", "update", seedID, object{"availability": "off"}),
 		apitest.NewProblemReport(seedID),
+		apitest.NewDropOff(seedID),
+		apitest.NewDropOffResend(seedID, apitest.GarageEmail),
 	} {
 		payload, err := json.Marshal(operation.Payload)
 		require.NoError(f, err)

@@ -3,6 +3,7 @@ package text
 
 import (
 	"bytes"
+	"net/url"
 	"regexp"
 	"strings"
 )
@@ -33,6 +34,12 @@ func NormalizeLine(input string) string {
 // NormalizePlate returns a registration plate in upper case with single spaces.
 func NormalizePlate(input string) string {
 	return strings.ToUpper(NormalizeLine(input))
+}
+
+// IsHTTPURL reports whether input is an absolute http or https URL.
+func IsHTTPURL(input string) bool {
+	parsed, err := url.Parse(input)
+	return err == nil && (parsed.Scheme == "https" || parsed.Scheme == "http") && parsed.Host != ""
 }
 
 // Clean removes what PostgreSQL refuses in text: NUL and invalid UTF-8.

@@ -122,15 +122,15 @@ func startTransfer(change *mission.Change, request Request, actor *company.User,
 
 // Accept makes the target the assignee. Repeating an acceptance succeeds and changes nothing.
 func (s *Service) Accept(ctx context.Context, account *company.Account, missionID, transferID uuid.UUID) error {
-	return s.answer(ctx, account, missionID, transferID, mission.TransferAccepted)
+	return s.recordAnswer(ctx, account, missionID, transferID, mission.TransferAccepted)
 }
 
 // Decline returns the mission to its assignee. Repeating a decline succeeds and changes nothing.
 func (s *Service) Decline(ctx context.Context, account *company.Account, missionID, transferID uuid.UUID) error {
-	return s.answer(ctx, account, missionID, transferID, mission.TransferDeclined)
+	return s.recordAnswer(ctx, account, missionID, transferID, mission.TransferDeclined)
 }
 
-func (s *Service) answer(ctx context.Context, account *company.Account, missionID, transferID uuid.UUID, answer mission.TransferState) error {
+func (s *Service) recordAnswer(ctx context.Context, account *company.Account, missionID, transferID uuid.UUID, answer mission.TransferState) error {
 	m, err := s.missions.Update(ctx, account.Company.ID, missionID, func(change *mission.Change) error {
 		transfer := change.Mission.FindTransfer(transferID)
 		if transfer == nil || transfer.ToUserID != account.User.ID {
