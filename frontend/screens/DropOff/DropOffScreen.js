@@ -104,7 +104,7 @@ function DropOffForm({ mission }) {
 					name="email"
 					label="Garage’s e-mail"
 					placeholder="name@example.com"
-					hint="Its link shows where the keys are, so check it."
+					hint="Check it: the link shows where the keys are."
 					autoComplete="off"
 					returnKeyType="done"
 					{...EMAIL_INPUT_PROPS}

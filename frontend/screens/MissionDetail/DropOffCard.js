@@ -95,7 +95,7 @@ function SigningLink({ mission, canResend, nowMs }) {
 			{notice && <Notice {...notice} />}
 			{canResend && hasSendsLeft && (
 				<Button
-					label="Send the link again"
+					label={state === "queued" ? "Change the address" : "Send the link again"}
 					variant="secondary"
 					isCompact
 					onPress={() => setIsSheetOpen(true)}

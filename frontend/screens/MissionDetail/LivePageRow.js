@@ -14,7 +14,7 @@ export function LivePageRow({ mission }) {
 	const { colors } = useTheme();
 	const isOnline = useIsOnline();
 	const share = useAction(() => links.shareTrackingLink(mission.id));
-	const subtitle = `${getFirstName(mission.member.name)} sees each step and the PDFs`;
+	const subtitle = `So ${getFirstName(mission.member.name)} can follow along`;
 
 	return (
 		<RowGroup>

@@ -17,6 +17,7 @@
 .photos {
 	display: grid;
 	grid-template-columns: repeat(2, minmax(0, 1fr));
+	align-items: start;
 	gap: 10px;
 }
 
@@ -29,7 +30,6 @@
 	position: relative;
 	display: grid;
 	overflow: hidden;
-	aspect-ratio: 1;
 	border-radius: 16px;
 	background: var(--surface);
 	cursor: zoom-in;
@@ -39,11 +39,14 @@
 	aspect-ratio: 4 / 3;
 }
 
+/* A condition photo is never cropped, because that could hide a mark. */
 .photo > svg {
+	width: 100%;
+}
+
+.wide .photo > svg {
 	position: absolute;
 	top: 50%;
-	width: 100%;
-	min-height: 100%;
 	transform: translateY(-50%);
 }
 
@@ -164,6 +167,7 @@ input {
 input.invalid,
 #pad.invalid {
 	border-color: transparent;
+	outline: none;
 	box-shadow: 0 0 0 2px var(--danger);
 }
 

@@ -36,7 +36,7 @@
 			</li>
 			<li class="row">
 				<span class="tile info">{{template "icon" "clock"}}</span>
-				<span class="texts"><span class="secondary">Left</span> <strong>{{template "time" .DroppedOffAt}}</strong></span>
+				<span class="texts"><span class="secondary">Dropped off</span> <strong>{{template "time" .DroppedOffAt}}</strong></span>
 			</li>
 		</ul>
 		{{with .DropOffPhotos}}<div class="photos wide">{{range .}}{{template "photo" .}}{{end}}</div>{{end}}
