@@ -106,6 +106,9 @@ func validateBody(c *gin.Context, route *routers.Route) error {
 }
 
 func decodeJSON(document []byte) (value any, err error) {
+	if countJSONValues(document) > maxJSONValueCount {
+		return nil, problem.New(problem.PayloadTooLarge, "the request body exceeds the limit of %d JSON values", maxJSONValueCount)
+	}
 	err = json.Unmarshal(document, &value)
 	if syntaxError, ok := errors.AsType[*json.SyntaxError](err); ok {
 		return nil, problem.NewInvalidField("body", "is not valid JSON: %v at byte %d", syntaxError, syntaxError.Offset)

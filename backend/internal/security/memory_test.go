@@ -111,20 +111,29 @@ func TestLargestPDFIsStreamedInAndOut(t *testing.T) {
 	assert.Less(t, downloadAllocation, uint64(maxStreamingAllocation))
 }
 
-func TestDenseJSONAtTheLimitHasBoundedAllocation(t *testing.T) {
+func (f *fixture) encodeNotesUpdate(element string, elementCount int) string {
+	return `{"ops":[{"id":"` + uuid.NewString() + `","entity":"mission","op":"update","entityId":"` + f.mission.ID.String() +
+		`","payload":{"notes":[` + strings.Repeat(element+",", elementCount-1) + element + `]}}]}`
+}
+
+func TestJSONWithTooManyValuesIsRefusedBeforeDecoding(t *testing.T) {
 	f := newFixture(t, newServer(t))
-	emptyObjects := "[" + strings.Repeat("{},", (2*mebibyte-kibibyte)/3) + "{}]"
-	operation := `{"ops":[{"id":"` + uuid.NewString() + `","entity":"mission","op":"update","entityId":"` + f.mission.ID.String() + `","payload":`
-	for _, body := range []string{
-		`{"ops":` + emptyObjects + `}`,
-		strings.Repeat("[", 2*mebibyte),
-		operation + `{"notes":` + emptyObjects + `}}]}`,
-	} {
+	for _, body := range []string{f.encodeNotesUpdate("{}", (2*mebibyte-kibibyte)/3), strings.Repeat("[", 2*mebibyte)} {
 		status, allocatedBytes := f.measureRequest(assignee, http.MethodPost, "/sync", jsonHeader, strings.NewReader(body))
 
-		assert.Less(t, status, http.StatusInternalServerError, body[:20])
-		assert.Less(t, allocatedBytes, uint64(256*mebibyte), body[:20])
+		assert.Equal(t, http.StatusRequestEntityTooLarge, status, body[:20])
+		assert.Less(t, allocatedBytes, uint64(16*mebibyte), body[:20])
 	}
+}
+
+func TestDenseJSONAtTheValueLimitHasBoundedAllocation(t *testing.T) {
+	f := newFixture(t, newServer(t))
+	body := f.encodeNotesUpdate(`{"a":0}`, 49_990)
+
+	status, allocatedBytes := f.measureRequest(assignee, http.MethodPost, "/sync", jsonHeader, strings.NewReader(body))
+
+	assert.Equal(t, http.StatusOK, status)
+	assert.Less(t, allocatedBytes, uint64(64*mebibyte))
 }
 
 func TestBodyOfPublicRouteIsReadOnlyUpTo16KiB(t *testing.T) {
