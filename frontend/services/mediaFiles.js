@@ -8,6 +8,8 @@ export function createMediaFiles({ adapters: { files, images }, api, filePaths }
 	const downloads = new Map();
 	// Decoding a photo takes about 8 MB, so a grid of 60 makes its thumbnails one at a time.
 	const resizeInOrder = createSerialQueue();
+	// The tiles at the top would otherwise share the connection with every tile below them.
+	const downloadInOrder = createSerialQueue();
 
 	function download(remoteKey, path) {
 		if (!downloads.has(path)) {
@@ -32,7 +34,8 @@ export function createMediaFiles({ adapters: { files, images }, api, filePaths }
 	}
 
 	async function getThumbnailUri(media) {
-		const uri = await getUri(media);
+		const isStored = await files.exists(filePaths.getMediaPath(media));
+		const uri = await (isStored ? getUri(media) : downloadInOrder(() => getUri(media)));
 		if (!uri || isDrawing(media)) {
 			return uri;
 		}
