@@ -72,7 +72,7 @@ func (s *Server) DownloadTrackingDocument(ctx context.Context, request DownloadT
 	if err != nil {
 		return nil, err
 	}
-	for _, document := range webpage.ListMemberDocuments(grant.Mission) {
+	for _, document := range webpage.ListMemberDocuments(grant) {
 		if document.Kind != request.Kind {
 			continue
 		}

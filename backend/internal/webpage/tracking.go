@@ -72,7 +72,7 @@ func RenderTracking(grant link.Grant, token string, travelTime *time.Duration, n
 			view.GarageName, view.GarageAddress = m.Destination.GarageName, m.Destination.Address
 		}
 	}
-	for _, document := range ListMemberDocuments(m) {
+	for _, document := range ListMemberDocuments(grant) {
 		view.Documents = append(view.Documents, documentLink{
 			Label: documentLabels[document.Kind], Path: link.Tracking.GetPath(token) + "/documents/" + string(document.Kind),
 		})
@@ -81,9 +81,11 @@ func RenderTracking(grant link.Grant, token string, travelTime *time.Duration, n
 }
 
 // ListMemberDocuments returns the uploaded PDFs, less the late ones, which are for the platform alone.
-func ListMemberDocuments(m *mission.Mission) []mission.Document {
-	return slices.DeleteFunc(slices.Clone(m.Documents), func(document mission.Document) bool {
-		return document.IsLate || document.RemoteKey == nil
+// An e-mailed link gets the report only if its address did, since that address may have been mistyped.
+func ListMemberDocuments(grant link.Grant) []mission.Document {
+	return slices.DeleteFunc(slices.Clone(grant.Mission.Documents), func(document mission.Document) bool {
+		isWithheld := document.Kind == mission.DocumentReport && grant.Recipient != "" && !slices.Contains(document.Recipients, grant.Recipient)
+		return document.IsLate || document.RemoteKey == nil || isWithheld
 	})
 }
 

@@ -42,11 +42,14 @@ func (f fixture) readPage() string {
 }
 
 func (f fixture) sendPickupRecord(recipients ...string) {
-	documentID := f.technician.MoveTo(f.missionID, mission.StatusOnSite).Documents[0].ID
+	f.sendDocument(f.technician.MoveTo(f.missionID, mission.StatusOnSite).Documents[0], recipients...)
+}
+
+func (f fixture) sendDocument(document mission.Document, recipients ...string) {
 	f.technician.Upload("/documents", url.Values{
-		"missionId": {f.missionID.String()}, "documentId": {documentID.String()},
-		"kind": {"pickup"}, "sendId": {uuid.NewString()}, "recipients": recipients,
-	}, apitest.CreatePDF("pickup")).RequireStatus(http.StatusOK)
+		"missionId": {f.missionID.String()}, "documentId": {document.ID.String()},
+		"kind": {string(document.Kind)}, "sendId": {uuid.NewString()}, "recipients": recipients,
+	}, apitest.CreatePDF(string(document.Kind))).RequireStatus(http.StatusOK)
 }
 
 func TestPageShowsCompanyFirstNameArrivalAndGarage(t *testing.T) {
@@ -129,6 +132,17 @@ func TestCorrectedMemberAddressEndsEmailedLink(t *testing.T) {
 	f.sendPickupRecord(apitest.MemberEmail)
 
 	f.browser.Get(path).RequireStatus(http.StatusNotFound)
+}
+
+func TestEmailedLinkOpensReportOnlyForItsRecipient(t *testing.T) {
+	f := newFixture(t)
+	f.sendPickupRecord("mistyped@example.com", apitest.MemberEmail)
+	mistypedPath, memberPath := f.ReceiveLink("mistyped@example.com"), f.ReceiveLink(apitest.MemberEmail)
+
+	f.sendDocument(f.technician.MoveTo(f.missionID, mission.StatusFinished).Documents[1], apitest.MemberEmail)
+
+	f.browser.Get(memberPath + "/documents/report").RequireStatus(http.StatusOK)
+	f.browser.Get(mistypedPath + "/documents/report").RequireStatus(http.StatusNotFound)
 }
 
 func TestLateDocumentIsWithheld(t *testing.T) {
