@@ -4,11 +4,13 @@ import {
 	getShapePaths,
 	openAnnotationEditor,
 	openPhotos,
+	openViewer,
+	saveAnnotations,
 	takeDamagePhoto,
 	waitForUpload,
 } from "./support/evidence.js";
 import { test } from "./support/evidenceFixtures.js";
-import { expect, getButton, goBack } from "./support/fixtures.js";
+import { expect, goBack } from "./support/fixtures.js";
 import { finishMission } from "./support/missionDetail.js";
 import { getRelativeBox, listPdfShapes } from "./support/pdfGeometry.js";
 import { createRotatedJpeg, inspectImage } from "./support/testImages.js";
@@ -29,8 +31,8 @@ async function annotateRotatedPhoto(openWork) {
 	await openAnnotationEditor(page, "Damage photo");
 	const { left, top, right, bottom } = ARROW_BOX;
 	await drawWithTool(page, "Arrow", [left, bottom], [right, top]);
-	await getButton(page, "Save").click();
-	await expect(getButton(page, "Annotate")).toBeVisible();
+	await saveAnnotations(page);
+	await openViewer(page, "Damage photo");
 	return { mission, page };
 }
 

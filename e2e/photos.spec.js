@@ -5,6 +5,8 @@ import {
 	getShapePaths,
 	openAnnotationEditor,
 	openPhotos,
+	openViewer,
+	saveAnnotations,
 	takeDamagePhoto,
 	takeVehiclePhotos,
 	waitForUpload,
@@ -39,8 +41,7 @@ test("acceptance 7: an arrow on a photo is still shown after reopening the app",
 	await openAnnotationEditor(page, "Damage photo");
 	await drawWithTool(page, "Arrow", [0.2, 0.2], [0.6, 0.5]);
 	const expectedPath = await getShapePaths(getCanvas(page)).getAttribute("d");
-	await getButton(page, "Save").click();
-	await expect(getButton(page, "Annotate")).toBeVisible();
+	await saveAnnotations(page);
 
 	await restartOnPhotos(page, mission);
 
@@ -152,7 +153,7 @@ test("swipes to the next photo and deletes it after confirmation", async ({
 }) => {
 	const { mission, page } = await openWork({ photos: ["front", "left"] });
 	await openPhotos(page);
-	await page.getByRole("button", { name: "Front photo," }).click();
+	await openViewer(page, "Front photo");
 
 	await dragThrough(page.getByRole("img", { name: "Front photo" }), [
 		[0.8, 0.5],

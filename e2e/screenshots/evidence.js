@@ -5,6 +5,8 @@ import {
 	openPhotos,
 	openSignaturePad,
 	openSignatures,
+	openViewer,
+	saveAnnotations,
 	takeDamagePhoto,
 } from "../support/evidence.js";
 import { test } from "../support/evidenceFixtures.js";
@@ -48,8 +50,8 @@ test("photos and camera", async ({ openWork }) => {
 	await goBack(page);
 	await capture(page, "annotation-discard");
 	await getButton(page, "Go back to it").click();
-	await getButton(page, "Save").click();
-	await expect(getButton(page, "Annotate")).toBeVisible();
+	await saveAnnotations(page);
+	await openViewer(page, "Left photo");
 	await capture(page, "viewer");
 	await getButton(page, "Delete").click();
 	await capture(page, "viewer-delete");

@@ -4,6 +4,7 @@ import {
 	openAnnotationEditor,
 	openPhotos,
 	openSignatures,
+	saveAnnotations,
 } from "../support/evidence.js";
 import {
 	capture,
@@ -62,9 +63,7 @@ test("night drop-off", async ({
 	await openPhotos(page);
 	await openAnnotationEditor(page, "Left photo");
 	await drawWithTool(page, "Circle", [0.3, 0.55]);
-	await getButton(page, "Save").click();
-	await expect(getButton(page, "Annotate")).toBeVisible();
-	await goBack(page);
+	await saveAnnotations(page);
 	await goBack(page);
 	await openSignatures(page);
 	await capture(page, "drop-off-offer-signatures", scrollTo(getDropOffRow(page), "center"));

@@ -92,7 +92,20 @@ export async function takeDamagePhoto(page) {
 /** Opens the annotation editor from the Photos screen. `title` is, for example, "Front photo". */
 export async function openAnnotationEditor(page, title) {
 	await page.getByRole("button", { name: `${title},` }).click();
-	await getButton(page, "Annotate").click();
+	await expect(getCanvas(page)).toBeVisible();
+}
+
+/** Saves the open annotation editor and ends on the Photos screen. */
+export async function saveAnnotations(page) {
+	await getButton(page, "Save").click();
+	await expect(page.getByRole("heading", { name: "Around the vehicle" })).toBeVisible();
+}
+
+/** Opens the viewer from the Photos screen of a mission that the user can add to. */
+export async function openViewer(page, title) {
+	await openAnnotationEditor(page, title);
+	await getButton(page, "Full screen").click();
+	await expect(getButton(page, "Annotate")).toBeVisible();
 }
 
 /** Returns the platform's first uploaded media record that satisfies `isMatch`, once there is one. */

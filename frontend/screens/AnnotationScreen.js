@@ -1,19 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { DiscardSheet } from "../components/DiscardSheet.js";
 import { DrawingEditor } from "../components/drawing/DrawingEditor.js";
 import { useDrawing } from "../components/drawing/useDrawing.js";
-import { EmptyState } from "../components/EmptyState.js";
-import { Screen } from "../components/Screen.js";
+import { IconButton } from "../components/IconButton.js";
 import { useLeaveGuard } from "../components/useLeaveGuard.js";
 import { useUserServices } from "../context/SessionContext.js";
 import { getMediaTitle } from "../domain/gallery.js";
 import { useAction } from "../hooks/useAction.js";
 import { INK_COLORS } from "../theme/drawing.js";
+import { DeleteMediaSheet } from "./shared/DeleteMediaSheet.js";
 import { MediaImage } from "./shared/MediaImage.js";
 import { MissionLoader } from "./shared/MissionLoader.js";
+import { UnavailableScreen } from "./shared/UnavailableScreen.js";
 
 const TOOLS = ["arrow", "circle", "pen", "text", "eraser"];
 
-export function AnnotationScreen({ route, navigation }) {
+export function AnnotationScreen({ route }) {
 	const { missionId, mediaId } = route.params;
 	return (
 		<MissionLoader missionId={missionId} title="Annotate">
@@ -22,13 +25,11 @@ export function AnnotationScreen({ route, navigation }) {
 				return photo ? (
 					<AnnotationEditor photo={photo} />
 				) : (
-					<Screen title="Annotate">
-						<EmptyState
-							icon="image-outline"
-							title="This photo has been deleted"
-							action={{ label: "Go back", onPress: navigation.goBack }}
-						/>
-					</Screen>
+					<UnavailableScreen
+						title="Annotate"
+						icon="image-outline"
+						heading="This photo has been deleted"
+					/>
 				);
 			}}
 		</MissionLoader>
@@ -36,8 +37,9 @@ export function AnnotationScreen({ route, navigation }) {
 }
 
 function AnnotationEditor({ photo }) {
+	const navigation = useNavigation();
 	const { media } = useUserServices();
-	const title = getMediaTitle(photo);
+	const [isDeleting, setIsDeleting] = useState(false);
 	const drawing = useDrawing({
 		imageSize: { width: photo.width, height: photo.height },
 		savedShapes: photo.annotations,
@@ -51,16 +53,33 @@ function AnnotationEditor({ photo }) {
 		guard.leave();
 	});
 
+	function openViewer() {
+		navigation.replace("PhotoViewer", { missionId: photo.missionId, mediaId: photo.id });
+	}
+
 	return (
 		<>
 			<DrawingEditor
-				title={`Annotate ${title.toLowerCase()}`}
+				title={getMediaTitle(photo)}
+				trailing={
+					<>
+						<IconButton icon="expand-outline" label="Full screen" onPress={openViewer} />
+						<IconButton icon="trash-outline" label="Delete" onPress={() => setIsDeleting(true)} />
+					</>
+				}
 				drawing={drawing}
 				tools={TOOLS}
 				inkColors={Object.values(INK_COLORS)}
 				background={<MediaImage media={photo} hasAnnotations={false} />}
 				save={{ label: "Save", isLoading: save.isRunning, onPress: save.run }}
 			/>
+			{isDeleting && (
+				<DeleteMediaSheet
+					media={photo}
+					onDeleted={guard.leave}
+					onClose={() => setIsDeleting(false)}
+				/>
+			)}
 			<DiscardSheet guard={guard} noun="drawing" />
 		</>
 	);

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { drawStroke, setCanvasSize } from "../jest/drawStroke.js";
+import { pressControl } from "../jest/formActions.js";
 import { renderMissionScreen } from "../jest/renderMissionScreen.js";
 import { INK_COLORS } from "../theme/drawing.js";
 import { AnnotationScreen } from "./AnnotationScreen.js";
@@ -77,4 +78,21 @@ test("blocks Save while the drawing exceeds 256 KiB", async () => {
 
 	await press("Undo");
 	expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
+});
+
+test("opens the photo full screen", async () => {
+	const { press, openedRoutes } = await renderEditor();
+	await press("Full screen");
+	expect(openedRoutes).toMatchObject([{ name: "PhotoViewer" }]);
+});
+
+test("deletes the photo and leaves without asking about an unsaved shape", async () => {
+	const { press, phone, listMedia, hasGoneBack } = await renderEditor();
+	await drawStroke(DIAGONAL);
+
+	await press("Delete");
+	await pressControl(phone, "Delete");
+
+	expect(await listMedia()).toEqual([]);
+	expect(hasGoneBack()).toBe(true);
 });

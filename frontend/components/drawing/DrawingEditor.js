@@ -6,19 +6,29 @@ import { RADIUS, SPACING } from "../../theme/tokens.js";
 import { ActionRow } from "../ActionRow.js";
 import { Notice } from "../Notice.js";
 import { Screen } from "../Screen.js";
+import { Text } from "../Text.js";
 import { DrawingCanvas } from "./DrawingCanvas.js";
 import { DrawingToolbar } from "./DrawingToolbar.js";
 import { LabelSheet } from "./LabelSheet.js";
 import { TOOLS } from "./tools.js";
 
 /** The whole screen for editing a `useDrawing`. `save` is the Button props of its main action. */
-export function DrawingEditor({ title, drawing, tools, inkColors, background, captureRef, save }) {
+export function DrawingEditor({
+	title,
+	trailing,
+	drawing,
+	tools,
+	inkColors,
+	background,
+	captureRef,
+	save,
+}) {
 	const { shadows } = useTheme();
 	const isTooLarge = !isWithinSizeLimit(drawing.shapes);
 	return (
 		<Screen
 			title={title}
-			subtitle={TOOLS[drawing.brush.tool].hint}
+			trailing={trailing}
 			isScrollable={false}
 			contentStyle={styles.content}
 			footer={
@@ -36,6 +46,9 @@ export function DrawingEditor({ title, drawing, tools, inkColors, background, ca
 				</>
 			}
 		>
+			<Text variant="secondary" numberOfLines={1} style={styles.hint}>
+				{TOOLS[drawing.brush.tool].hint}
+			</Text>
 			<DrawingCanvas
 				imageSize={drawing.imageSize}
 				shapes={drawing.shapes}
@@ -63,6 +76,7 @@ export function DrawingEditor({ title, drawing, tools, inkColors, background, ca
 const styles = StyleSheet.create({
 	// The side margin keeps the canvas out of the edge area of Android's back gesture.
 	content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
+	hint: { textAlign: "center" },
 	canvas: { flex: 1 },
 	frame: { borderRadius: RADIUS.tile },
 });

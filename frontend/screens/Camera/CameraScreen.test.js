@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { useEffect, useEffectEvent } from "react";
+import { scriptServer } from "../../jest/dispatchSamples.js";
 import { renderMissionScreen } from "../../jest/renderMissionScreen.js";
 import { CameraScreen } from "./CameraScreen.js";
 
@@ -75,4 +76,12 @@ test("stores no paper form before the user sends it", async () => {
 
 	await press("Send to platform");
 	expect(await listMedia()).toMatchObject([{ kind: "paperForm" }]);
+});
+
+test("closes the paper form camera when its module is switched off", async () => {
+	await renderMissionScreen(CameraScreen, {
+		params: { category: "paperForm" },
+		prepare: (phone) => scriptServer(phone, { user: { moduleOverrides: { paperForm: false } } }),
+	});
+	expect(screen.getByText("Paper forms are off")).toBeOnTheScreen();
 });

@@ -48,7 +48,7 @@ export const MissionCard = memo(function MissionCard({ mission, onAccepted }) {
 							>
 								{mission.reference}
 							</Text>
-							<Text variant="secondary" style={styles.age}>
+							<Text variant="secondary" numberOfLines={1} style={styles.age}>
 								· {formatAge(mission.createdAt, nowMs)}
 							</Text>
 						</View>

@@ -18,7 +18,8 @@ import { useCardRestriction, useCardResultPolling, usePayments } from "../../hoo
 import { useIsOnline } from "../../hooks/useSyncStatus.js";
 import { useTapGuard } from "../../hooks/useTapGuard.js";
 import { joinDetails } from "../../utils/text.js";
-import { MissionLoader, UnavailableScreen } from "../shared/MissionLoader.js";
+import { MissionLoader } from "../shared/MissionLoader.js";
+import { UnavailableScreen } from "../shared/UnavailableScreen.js";
 import { PaymentFacts } from "./PaymentFacts.js";
 import { PaymentStatus } from "./PaymentStatus.js";
 import { UnresolvedNotice } from "./UnresolvedNotice.js";
@@ -51,7 +52,9 @@ function PaymentLoader({ paymentId, ...detailProps }) {
 	) : (
 		<UnavailableScreen
 			title={TITLE}
-			message="This payment wasn’t accepted. It’s under “Needs attention” in the sync queue."
+			icon="wallet-outline"
+			heading="This payment wasn’t accepted"
+			message="It’s under “Needs attention” in the sync queue."
 		/>
 	);
 }

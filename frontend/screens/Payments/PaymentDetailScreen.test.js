@@ -6,6 +6,7 @@ import {
 	scriptServer,
 } from "../../jest/dispatchSamples.js";
 import { renderApp } from "../../jest/renderApp.js";
+import { renderMissionScreen } from "../../jest/renderMissionScreen.js";
 import { startPhone } from "../../jest/startPhone.js";
 import { PaymentDetailScreen } from "./PaymentDetailScreen.js";
 
@@ -88,4 +89,9 @@ test("offers no void on a finished mission", async () => {
 	});
 	expect(screen.getByText("Payment validated")).toBeOnTheScreen();
 	expect(queryButton("Void")).toBeNull();
+});
+
+test("says where a rejected payment has gone", async () => {
+	await renderMissionScreen(PaymentDetailScreen, { params: { paymentId: "rejected-payment" } });
+	expect(screen.getByText("This payment wasn’t accepted")).toBeOnTheScreen();
 });

@@ -9,8 +9,10 @@ import { Chip, ChipGroup } from "../../components/Chip.js";
 import { ConfirmSheet } from "../../components/ConfirmSheet.js";
 import { FormField } from "../../components/FormField.js";
 import { IconButton } from "../../components/IconButton.js";
+import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
 import { PickerField } from "../../components/PickerField.js";
+import { RowGroup } from "../../components/RowGroup.js";
 import { Screen } from "../../components/Screen.js";
 import { useSession, useUserServices } from "../../context/SessionContext.js";
 import { describeError } from "../../domain/errors.js";
@@ -142,10 +144,22 @@ function PaymentForm({ mission, draft, unresolvedPayment }) {
 						value={field.value}
 						onChange={field.onChange}
 						error={fieldState.error?.message}
-						hint={cardRestriction}
 					/>
 				)}
 			/>
+			{/* A system picker cannot disable one option, so this row stands in for it. */}
+			{cardRestriction && (
+				<RowGroup>
+					<ListRow
+						accessible
+						aria-disabled
+						isDisabled
+						icon={PAYMENT_METHOD_LABELS.card.icon}
+						title="Card unavailable"
+						subtitle={cardRestriction}
+					/>
+				</RowGroup>
+			)}
 			<Card>
 				<FormField
 					control={control}

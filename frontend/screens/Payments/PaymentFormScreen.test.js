@@ -56,6 +56,7 @@ test("offers no card to a user without a terminal, and says why", async () => {
 
 	const { items } = screen.UNSAFE_getByType(PickerSelect).props;
 	expect(items.map(({ value }) => value)).toEqual(["cash", "cheque", "transfer"]);
+	expect(screen.getByText("Card unavailable")).toBeOnTheScreen();
 	expect(screen.getByText(/Card needs a terminal/)).toBeOnTheScreen();
 });
 

@@ -2,19 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button.js";
-import { ConfirmSheet } from "../../components/ConfirmSheet.js";
 import { Icon } from "../../components/Icon.js";
 import { IconButton } from "../../components/IconButton.js";
 import { Text } from "../../components/Text.js";
-import { useSession, useUserServices } from "../../context/SessionContext.js";
+import { useSession } from "../../context/SessionContext.js";
 import { getMediaTitle, listGalleryMedia } from "../../domain/gallery.js";
-import { useAction } from "../../hooks/useAction.js";
 import { useMediaUri } from "../../hooks/useMediaUri.js";
 import { useNow } from "../../hooks/useNow.js";
 import { SPACING } from "../../theme/tokens.js";
 import { joinDetails } from "../../utils/text.js";
 import { formatDayAndTime } from "../../utils/time.js";
 import { DarkScreen } from "../shared/DarkScreen.js";
+import { DeleteMediaSheet } from "../shared/DeleteMediaSheet.js";
 import { MissionLoader } from "../shared/MissionLoader.js";
 import { getUploadLabel } from "../shared/uploadLabels.js";
 import { MediaPager } from "./MediaPager.js";
@@ -37,8 +36,7 @@ export function PhotoViewerScreen({ route }) {
 function Viewer({ mission, canRecord, initialMediaId }) {
 	const navigation = useNavigation();
 	const { modules } = useSession();
-	const mediaService = useUserServices().media;
-	const now = useNow();
+	const nowMs = useNow();
 	const [mediaToDelete, setMediaToDelete] = useState(null);
 	const items = listGalleryMedia(mission);
 	const [selection, setSelection] = useState(() => ({
@@ -53,24 +51,16 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 	const index = foundIndex === -1 ? Math.min(selection.index, items.length - 1) : foundIndex;
 	const media = items[index];
 
-	const deletion = useAction(async () => {
-		await mediaService.remove(mediaToDelete);
-		setMediaToDelete(null);
-		if (items.length === 1) {
-			navigation.goBack();
-		}
-	});
-
 	function showPage(pageIndex) {
 		setSelection({ id: items[pageIndex].id, index: pageIndex });
 	}
 
+	// An editor replaces the viewer, so that the stack never holds two editors of one picture.
 	function getEditAction() {
 		const params = { missionId: mission.id, mediaId: media.id };
 		if (media.kind === "photo") {
-			return { label: "Annotate", onPress: () => navigation.navigate("Annotation", params) };
+			return { label: "Annotate", onPress: () => navigation.replace("Annotation", params) };
 		}
-		// Saving gives a sketch a new ID, so its editor returns to the gallery rather than here.
 		return media.kind === "sketch" && modules.sketches
 			? { label: "Edit sketch", onPress: () => navigation.replace("Sketch", params) }
 			: null;
@@ -86,7 +76,7 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 			title={getMediaTitle(media)}
 			subtitle={joinDetails(
 				`${index + 1} of ${items.length}`,
-				formatDayAndTime(media.createdAt, now),
+				formatDayAndTime(media.createdAt, nowMs),
 			)}
 			trailing={
 				canRecord && (
@@ -99,21 +89,13 @@ function Viewer({ mission, canRecord, initialMediaId }) {
 				)
 			}
 			sheet={
-				<ConfirmSheet
-					isOpen={mediaToDelete !== null}
-					icon="trash-outline"
-					title={`Delete this ${getMediaTitle(mediaToDelete ?? media).toLowerCase()}?`}
-					subtitle={
-						media.kind === "paperForm" && media.uploadState === "uploaded"
-							? "The platform keeps the copy that was sent."
-							: "This can’t be undone."
-					}
-					confirmLabel="Delete"
-					isDestructive
-					isLoading={deletion.isRunning}
-					onConfirm={deletion.run}
-					onClose={() => setMediaToDelete(null)}
-				/>
+				mediaToDelete && (
+					<DeleteMediaSheet
+						media={mediaToDelete}
+						onDeleted={() => items.length === 1 && navigation.goBack()}
+						onClose={() => setMediaToDelete(null)}
+					/>
+				)
 			}
 			footer={
 				<>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon.js";
 import { PressableScale } from "../../components/PressableScale.js";
@@ -5,6 +6,7 @@ import { Text } from "../../components/Text.js";
 import { useTheme } from "../../context/ThemeContext.js";
 import { getMediaTitle } from "../../domain/gallery.js";
 import { MEDIA_CATEGORY_LABELS } from "../../domain/labels.js";
+import { useMediaUri } from "../../hooks/useMediaUri.js";
 import { OVERLAY_COLORS } from "../../theme/colors.js";
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from "../../theme/tokens.js";
 import { MediaImage } from "../shared/MediaImage.js";
@@ -17,17 +19,26 @@ const TEXT_PROPS = {
 	maxFontSizeMultiplier: COMPACT_FONT_SCALE,
 };
 
-/** A thumbnail with its category and upload state. */
-export function MediaTile({ media, onPress, style }) {
+/** A thumbnail with its category and upload state. It opens the editor, or else the viewer. */
+export function MediaTile({ media, canRecord, style }) {
+	const navigation = useNavigation();
 	const { colors } = useTheme();
 	const upload = getUploadLabel(media);
 	const isAnnotated = media.kind === "photo" && media.annotations.length > 0;
+	const { uri, isLoading } = useMediaUri(media, { isThumbnail: true });
+	const canAnnotate = canRecord && media.kind === "photo" && (uri !== null || isLoading);
+
+	function openMedia() {
+		const params = { missionId: media.missionId, mediaId: media.id };
+		navigation.navigate(canAnnotate ? "Annotation" : "PhotoViewer", params);
+	}
+
 	return (
 		<PressableScale
 			aria-label={[getMediaTitle(media), isAnnotated && "Annotated", upload.label]
 				.filter(Boolean)
 				.join(", ")}
-			onPress={onPress}
+			onPress={openMedia}
 			style={[styles.tile, { backgroundColor: colors.track }, style]}
 		>
 			<MediaImage media={media} isThumbnail />

@@ -54,10 +54,6 @@ function Gallery({ mission, canRecord }) {
 		navigation.navigate("Camera", { missionId: mission.id, category });
 	}
 
-	function openViewer(media) {
-		navigation.navigate("PhotoViewer", { missionId: mission.id, mediaId: media.id });
-	}
-
 	function openSketch(category) {
 		setIsChoosingTemplate(false);
 		navigation.navigate("Sketch", { missionId: mission.id, category });
@@ -104,7 +100,7 @@ function Gallery({ mission, canRecord }) {
 				maintainVisibleContentPosition={{ disabled: true }}
 				renderItem={({ item }) => (
 					<View style={styles.cell}>
-						<MediaTile media={item} onPress={() => openViewer(item)} style={styles.tile} />
+						<MediaTile media={item} canRecord={canRecord} style={styles.tile} />
 					</View>
 				)}
 				contentContainerStyle={{
@@ -123,7 +119,7 @@ function Gallery({ mission, canRecord }) {
 							sidePhotos={sidePhotos}
 							nextSide={nextSide}
 							canCapture={canCapture}
-							onOpen={openViewer}
+							canRecord={canRecord}
 							onCapture={openCamera}
 						/>
 						{canRecord && (

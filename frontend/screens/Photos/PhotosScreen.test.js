@@ -62,3 +62,19 @@ test("offers no capture on a cancelled mission", async () => {
 	expect(screen.getByRole("button", { name: "No front photo" })).toBeDisabled();
 	expect(screen.queryByText("Add more")).toBeNull();
 });
+
+test("opens the annotation editor from a photo", async () => {
+	const { press, openedRoutes } = await renderPhotos((phone, id) => phone.addPhoto(id, "front"));
+	await press(/^Front photo,/);
+	expect(openedRoutes).toMatchObject([{ name: "Annotation" }]);
+});
+
+test("opens the viewer from a photo of a closed mission", async () => {
+	const { press, openedRoutes } = await renderPhotos(async (phone, id) => {
+		await phone.addPhoto(id, "front");
+		await phone.settle();
+		phone.server.updateMission(id, { status: "cancelled", closedAt: getServerInstant() });
+	});
+	await press(/^Front photo,/);
+	expect(openedRoutes).toMatchObject([{ name: "PhotoViewer" }]);
+});

@@ -12,17 +12,13 @@ import { MediaTile } from "./MediaTile.js";
 const SIDE_ROWS = [VEHICLE_SIDES.slice(0, 2), VEHICLE_SIDES.slice(2)];
 
 /** The four sides of the vehicle: each one's photo, or a drawing that opens the camera. */
-export function SideTiles({ sidePhotos, nextSide, canCapture, onOpen, onCapture }) {
+export function SideTiles({ sidePhotos, nextSide, canRecord, canCapture, onCapture }) {
 	return SIDE_ROWS.map((sides) => (
 		<View key={sides[0]} style={styles.row}>
 			{sides.map((side) => (
 				<View key={side} style={styles.cell}>
 					{sidePhotos[side] ? (
-						<MediaTile
-							media={sidePhotos[side]}
-							onPress={() => onOpen(sidePhotos[side])}
-							style={styles.fill}
-						/>
+						<MediaTile media={sidePhotos[side]} canRecord={canRecord} style={styles.fill} />
 					) : (
 						<EmptySideTile
 							side={side}
