@@ -11,6 +11,17 @@ export async function countQueue(connection) {
 	return counts;
 }
 
+/** Counts the operations and files of one mission that need attention. */
+export async function countMissionRejections(connection, missionId) {
+	const [row] = await connection.all(
+		`SELECT
+			(SELECT count(*) FROM sync_ops WHERE mission_id = ? AND rejection IS NOT NULL)
+				+ (SELECT count(*) FROM uploads WHERE mission_id = ? AND state = 'rejected') AS itemCount`,
+		[missionId, missionId],
+	);
+	return row.itemCount;
+}
+
 export async function clearBackoff(connection) {
 	await connection.exec(`
 		UPDATE sync_ops SET next_attempt_at = NULL WHERE next_attempt_at IS NOT NULL;

@@ -76,6 +76,11 @@ const FIELD_LABELS = {
 	"vehicle.plate": "plate",
 };
 
+/** Whether the app has words for the error. Native modules give their faults a `code` too. */
+export function isExpectedError(error) {
+	return error.code in MESSAGES;
+}
+
 /** Words any error, or a `{code, fieldErrors}` rejection, for the user. */
 export function describeError(error) {
 	const message = MESSAGES[error?.code] ?? "Something went wrong. Try again.";

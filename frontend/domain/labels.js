@@ -15,7 +15,12 @@ export const STATUS_LABELS = {
 
 const UNASSIGNED_LABEL = { label: "Unassigned", icon: "person-add", tone: "warning" };
 
+const PROBLEM_LABEL = { label: "Problem", icon: "warning", tone: "warning" };
+
 export function getStatusLabel(mission) {
+	if (mission.problemReportedAt && !mission.closedAt && mission.status !== "transferring") {
+		return PROBLEM_LABEL;
+	}
 	return mission.status === "assigned" && !mission.assigneeId
 		? UNASSIGNED_LABEL
 		: STATUS_LABELS[mission.status];

@@ -6,6 +6,7 @@ export function getPermissions(mission, { user, modules, isDispatcher }) {
 	const isOpen = !isClosed(mission);
 	const isTransferring = mission.status === "transferring";
 	const isUnansweredOffer = isTransferring && getWorkStatus(mission) === "assigned";
+	const canAssign = isDispatcher && ["assigned", "refused"].includes(mission.status);
 	return {
 		canMove: isAssignee && isOpen && !isUnansweredOffer,
 		canRecord: canRecordWork(mission, user.id),
@@ -16,12 +17,9 @@ export function getPermissions(mission, { user, modules, isDispatcher }) {
 			(isOpen || mission.status === "finished") &&
 			!mission.creationRejection,
 		canReportProblem: canRecordWork(mission, user.id) && !mission.problemReportedAt,
-		canAssign: isDispatcher && ["assigned", "refused"].includes(mission.status),
+		canAssign,
 		// A dispatcher assigns an unanswered mission again instead of transferring it.
 		canTransfer:
-			modules.dispatch &&
-			isOpen &&
-			!isTransferring &&
-			(isAssignee || (isDispatcher && mission.status !== "assigned")),
+			modules.dispatch && isOpen && !isTransferring && !canAssign && (isAssignee || isDispatcher),
 	};
 }

@@ -1,10 +1,9 @@
-import { DOCUMENT_LABELS, MEDIA_CATEGORY_LABELS, PROBLEM_LABELS, STATUS_LABELS } from "./labels.js";
+import { getMediaTitle } from "./gallery.js";
+import { DOCUMENT_LABELS, PROBLEM_LABELS, STATUS_LABELS } from "./labels.js";
 import { isMissionCreation } from "./missionView.js";
+import { listRejectedInput } from "./rejectedInput.js";
 
-function describeMedia({ kind, category }) {
-	const label = MEDIA_CATEGORY_LABELS[category];
-	return kind === "photo" ? `${label} photo` : label;
-}
+const FINAL_CODES = ["mission_closed", "payment_read_only"];
 
 const OPERATION_DESCRIPTIONS = {
 	"mission.create": () => ({ title: "New mission", icon: "add-circle-outline" }),
@@ -20,7 +19,7 @@ const OPERATION_DESCRIPTIONS = {
 		title: `Problem: ${PROBLEM_LABELS[problem]}`,
 		icon: "warning-outline",
 	}),
-	"media.create": (payload) => ({ title: describeMedia(payload), icon: "image-outline" }),
+	"media.create": (payload) => ({ title: getMediaTitle(payload), icon: "image-outline" }),
 	"media.update": () => ({ title: "Photo annotations", icon: "brush-outline" }),
 	"media.delete": () => ({ title: "Deleted picture", icon: "trash-outline" }),
 	"dropOff.create": () => ({ title: "Night drop-off", icon: "moon-outline" }),
@@ -32,9 +31,9 @@ const OPERATION_DESCRIPTIONS = {
 
 /**
  * Describes a queued operation for the user. `state` is "waiting", "retrying" or "rejected".
- * A rejected status move cannot be retried, because the mission has moved on.
+ * A status move, or a change to a record that is final, would only be rejected again.
  */
-export function describeOperation(operation) {
+export function describeOperation(operation, company) {
 	const { id, missionId, entity, op, payload, rejection, lastError, createdAt } = operation;
 	return {
 		id,
@@ -44,8 +43,9 @@ export function describeOperation(operation) {
 		...OPERATION_DESCRIPTIONS[`${entity}.${op}`](payload),
 		state: rejection ? "rejected" : lastError ? "retrying" : "waiting",
 		error: rejection ?? (lastError && { code: lastError }),
+		input: rejection ? listRejectedInput(operation, company) : [],
 		canCorrect: Boolean(rejection) && isMissionCreation(operation),
-		canRetry: Boolean(rejection) && op !== "transition",
+		canRetry: Boolean(rejection) && op !== "transition" && !FINAL_CODES.includes(rejection.code),
 	};
 }
 
@@ -58,10 +58,11 @@ export function describeUpload(upload) {
 		source: "upload",
 		missionId: upload.missionId,
 		createdAt: upload.createdAt,
-		title: isDocument ? DOCUMENT_LABELS[upload.kind] : `${describeMedia(upload)} file`,
+		title: isDocument ? DOCUMENT_LABELS[upload.kind] : `${getMediaTitle(upload)} file`,
 		icon: isDocument ? "document-text-outline" : "cloud-upload-outline",
 		state: upload.state === "pending" ? pendingState : upload.state,
 		error: upload.error,
+		input: [],
 		canCorrect: false,
 		canRetry: upload.state === "rejected",
 	};

@@ -61,7 +61,18 @@ export function isIncomingTransfer(mission, userId) {
 
 /** Whether the user may record step data, media and payments on the mission. */
 export function canRecordWork(mission, userId) {
-	return mission.assigneeId === userId && !isClosed(mission) && mission.status !== "assigned";
+	return (
+		mission.assigneeId === userId && !isClosed(mission) && getWorkStatus(mission) !== "assigned"
+	);
+}
+
+/** Whether the mission keeps the user busy. The server applies the same rule. */
+export function isOccupying(mission, userId) {
+	return (
+		canRecordWork(mission, userId) &&
+		!mission.problemReportedAt &&
+		mission.dropOff?.createdBy !== userId
+	);
 }
 
 /** Returns the dashboard tab of a mission: "todo", "inProgress" or "done". */

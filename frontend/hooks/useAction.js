@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { useServices } from "../context/ServicesContext.js";
 import { useToast } from "../context/ToastContext.js";
-import { describeError } from "../domain/errors.js";
+import { describeError, isExpectedError } from "../domain/errors.js";
 
 /**
  * Wraps an asynchronous user action. `run(...arguments)` ignores a call made while one is running,
@@ -24,7 +24,7 @@ export function useAction(action, { onError } = {}) {
 			await action(...actionArguments);
 			return true;
 		} catch (error) {
-			if (!error.code) {
+			if (!isExpectedError(error)) {
 				crashReporter.captureError(error);
 			}
 			haptics.notifyError();

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useServices } from "../context/ServicesContext.js";
 import { useToast } from "../context/ToastContext.js";
-import { describeError } from "../domain/errors.js";
+import { describeError, isExpectedError } from "../domain/errors.js";
 
 export const AUTOSAVE_DELAY_MS = 500;
 
@@ -19,7 +19,7 @@ function createAutosaver({ clock, crashReporter }, setState) {
 			}
 			return null;
 		} catch (error) {
-			if (!error.code) {
+			if (!isExpectedError(error)) {
 				crashReporter.captureError(error);
 			}
 			pendingSave ??= save;

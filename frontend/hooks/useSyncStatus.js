@@ -27,6 +27,14 @@ export function useQueueItems() {
 	return useLocalQuery(["queueItems"], useUserServices().queue.list);
 }
 
+/** Returns how many of the mission's items are under "Needs attention". */
+export function useRejectionCount(missionId) {
+	const { queue } = useUserServices();
+	return (
+		useLocalQuery(["rejectionCount", missionId], () => queue.countRejections(missionId)).data ?? 0
+	);
+}
+
 /** Tells the user, once, that the server refused a change. */
 export function useRejectionToasts() {
 	const { sync } = useUserServices();

@@ -9,3 +9,7 @@ export async function pressControl(phone, name, role = "button") {
 export function typeText(label, text) {
 	fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
 }
+
+export function queryButton(name) {
+	return screen.queryByRole("button", { name });
+}

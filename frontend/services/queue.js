@@ -6,7 +6,7 @@ import {
 	listMissionOperations,
 	listOperations,
 } from "../database/operations.js";
-import { countQueue } from "../database/queue.js";
+import { countMissionRejections, countQueue } from "../database/queue.js";
 import { deleteUpload, getUpload, listUnsentUploads, setUploadState } from "../database/uploads.js";
 import { mergePatch } from "../domain/missionPatch.js";
 import { isMissionCreation } from "../domain/missionView.js";
@@ -34,10 +34,12 @@ export async function requeueRejectedCreation(writer, adapters, patch) {
 }
 
 /** The pending queue and its "Needs attention" items, as `describeOperation` words them. */
-export function createQueueService({ adapters, database, store, filePaths }) {
+export function createQueueService({ adapters, database, store, profile, filePaths }) {
 	async function listItems(connection) {
+		const { company } = profile.get();
+		const operations = await listOperations(connection);
 		const items = [
-			...(await listOperations(connection)).map(describeOperation),
+			...operations.map((operation) => describeOperation(operation, company)),
 			...(await listUnsentUploads(connection)).map(describeUpload),
 		];
 		const missionIds = [...new Set(items.map((item) => item.missionId))];
@@ -94,6 +96,9 @@ export function createQueueService({ adapters, database, store, filePaths }) {
 	return {
 		/** Returns `{pendingCount, attentionCount}`. */
 		count: () => database.read(countQueue),
+
+		countRejections: (missionId) =>
+			database.read((connection) => countMissionRejections(connection, missionId)),
 		/** Returns each item with its `mission`, which is `{reference, plate}` or null. */
 		list: () => database.read(listItems),
 		retry: ({ id, missionId, source }) =>

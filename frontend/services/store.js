@@ -5,9 +5,11 @@ import {
 	listMissionOperations,
 } from "../database/operations.js";
 import { refreshMissions } from "../database/refreshMissions.js";
+import { applySyncOp } from "../domain/applySyncOp.js";
 import { AppError } from "../domain/errors.js";
 import { mergePatch } from "../domain/missionPatch.js";
 import { createEmitter } from "../utils/observable.js";
+import { predictAvailability } from "./availability.js";
 
 /** The one path of a user's writes to a mission: its SyncOps and its row commit together. */
 export function createStore({ adapters, database, profile }) {
@@ -27,7 +29,8 @@ export function createStore({ adapters, database, profile }) {
 
 		async function enqueue({ entity, entityId = missionId, op, payload }) {
 			const queuedOperations = await listMissionOperations(connection, [missionId]);
-			const serverVersion = (await getMission(connection, missionId))?.version ?? 0;
+			const previous = await getMission(connection, missionId);
+			const serverVersion = previous?.version ?? 0;
 			const operation = {
 				id: adapters.createUuid(),
 				missionId,
@@ -45,6 +48,11 @@ export function createStore({ adapters, database, profile }) {
 			}
 			await insertOperation(connection, operation);
 			await refresh();
+			const actor = profile.get();
+			const mission = applySyncOp(previous, operation, actor);
+			if (mission) {
+				await predictAvailability(connection, actor.user.id, { previous, mission });
+			}
 			return operation;
 		}
 

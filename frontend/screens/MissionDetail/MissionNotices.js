@@ -4,12 +4,14 @@ import { findUnconfirmedPickup } from "../../domain/documents.js";
 import { describeError } from "../../domain/errors.js";
 import { findStatusEvent } from "../../domain/status.js";
 import { useNow } from "../../hooks/useNow.js";
-import { getFirstName } from "../../utils/text.js";
+import { useRejectionCount } from "../../hooks/useSyncStatus.js";
+import { formatCount, getFirstName } from "../../utils/text.js";
 import { formatDayAndTime } from "../../utils/time.js";
 
 export function MissionNotices({ mission, onAnswerArrival }) {
 	const navigation = useNavigation();
 	const nowMs = useNow();
+	const rejectionCount = useRejectionCount(mission.id);
 	const closingEvent = findStatusEvent(mission, mission.status);
 
 	return (
@@ -23,6 +25,14 @@ export function MissionNotices({ mission, onAnswerArrival }) {
 						label: "Correct",
 						onPress: () => navigation.navigate("EditMission", { missionId: mission.id }),
 					}}
+				/>
+			)}
+			{rejectionCount > 0 && !mission.creationRejection && (
+				<Notice
+					tone="danger"
+					title="Needs attention"
+					message={`${formatCount(rejectionCount, "change wasn’t", "changes weren’t")} accepted.`}
+					action={{ label: "Review", onPress: () => navigation.navigate("SyncQueue") }}
 				/>
 			)}
 			{mission.status === "cancelled" && (

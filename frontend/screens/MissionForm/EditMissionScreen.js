@@ -38,8 +38,13 @@ export function EditMissionScreen({ route, navigation }) {
 function EditMission({ mission, focusField, onBack }) {
 	const session = useSession();
 	const subtitle = joinDetails(TYPE_LABELS[mission.type].label, mission.reference);
-	const canEdit = !mission.isRemoved && getPermissions(mission, session).canEdit;
-	if (!canEdit && !mission.creationRejection) {
+	// Decided on opening, so a mission that closes meanwhile does not take the typed text with it.
+	const [canEdit] = useState(
+		() =>
+			Boolean(mission.creationRejection) ||
+			(!mission.isRemoved && getPermissions(mission, session).canEdit),
+	);
+	if (!canEdit) {
 		return (
 			<Screen title={TITLE} subtitle={subtitle}>
 				<EmptyState

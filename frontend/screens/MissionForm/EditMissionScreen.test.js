@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { getServerInstant } from "../../jest/dispatchSamples.js";
+import { typeText } from "../../jest/formActions.js";
 import { renderApp } from "../../jest/renderApp.js";
 import { startPhone } from "../../jest/startPhone.js";
 import { EditMissionScreen } from "./EditMissionScreen.js";
@@ -48,4 +50,15 @@ test("corrects a rejected creation and sends it again", async () => {
 	await changePlateAndPress("Save and send again");
 
 	expect(phone.server.missions.get(missionId).vehicle.plate).toBe("YD19 FTN");
+});
+
+test("keeps the typed text when the mission is cancelled meanwhile", async () => {
+	const missionId = await phone.createMission();
+	await renderApp(phone, EditMissionScreen, { missionId });
+	typeText("Notes", "Blue van");
+
+	phone.server.updateMission(missionId, { status: "cancelled", closedAt: getServerInstant() });
+	await act(phone.settle);
+
+	expect(screen.getByDisplayValue("Blue van")).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ActionRow } from "../../components/ActionRow.js";
 import { Card } from "../../components/Card.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
+import { Text } from "../../components/Text.js";
 import { useUserServices } from "../../context/SessionContext.js";
 import { describeError } from "../../domain/errors.js";
 import { useAction } from "../../hooks/useAction.js";
@@ -22,7 +23,8 @@ export function AttentionCard({ item, onDiscard }) {
 			};
 			return { label: "Correct", onPress: () => navigation.navigate("EditMission", parameters) };
 		}
-		return item.canRetry && { label: "Try again", onPress: () => retry.run(item) };
+		const label = item.error.code === "superseded" ? "Use my version" : "Try again";
+		return item.canRetry && { label, onPress: () => retry.run(item) };
 	}
 
 	return (
@@ -35,6 +37,16 @@ export function AttentionCard({ item, onDiscard }) {
 				style={styles.row}
 			/>
 			<Notice tone="danger" message={describeError(item.error)} />
+			{item.input.length > 0 && (
+				<Card isInset title="What you entered">
+					{item.input.map(({ label, text }) => (
+						<View key={label} accessible>
+							<Text variant="secondary">{label}</Text>
+							<Text selectable>{text}</Text>
+						</View>
+					))}
+				</Card>
+			)}
 			<ActionRow
 				isCompact
 				secondary={{ label: "Discard", onPress: () => onDiscard(item) }}

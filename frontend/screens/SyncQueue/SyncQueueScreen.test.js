@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+import { pressControl, queryButton } from "../../jest/formActions.js";
 import { renderApp } from "../../jest/renderApp.js";
 import { startPhone } from "../../jest/startPhone.js";
 import { SyncQueueScreen } from "./SyncQueueScreen.js";
@@ -14,10 +15,6 @@ async function renderRejectedCreation() {
 	phone.server.decide = () => PLATE_REJECTION;
 	const missionId = await phone.createMission();
 	return { phone, missionId, ...(await renderApp(phone, SyncQueueScreen)) };
-}
-
-function pressLastButton(name) {
-	fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
 }
 
 test("words pending operations and files", async () => {
@@ -37,17 +34,16 @@ test("says why Sync now failed", async () => {
 	await phone.setOnline(false);
 	await renderApp(phone, SyncQueueScreen);
 
-	pressLastButton("Sync now");
-	await act(phone.settle);
+	await pressControl(phone, "Sync now");
 
 	expect(screen.getByText(/No connection to the server/)).toBeOnTheScreen();
 });
 
 test("opens a rejected creation at the refused field", async () => {
-	const { missionId, openedRoutes } = await renderRejectedCreation();
+	const { phone, missionId, openedRoutes } = await renderRejectedCreation();
 	expect(screen.getByText(/Check the plate/)).toBeOnTheScreen();
 
-	pressLastButton("Correct");
+	await pressControl(phone, "Correct");
 
 	expect(openedRoutes).toMatchObject([
 		{ name: "EditMission", params: { missionId, focusField: "vehicle.plate" } },
@@ -57,26 +53,40 @@ test("opens a rejected creation at the refused field", async () => {
 test("discards a rejected mission only after a confirmation", async () => {
 	const { phone, missionId } = await renderRejectedCreation();
 
-	pressLastButton("Discard");
-	await act(phone.settle);
+	await pressControl(phone, "Discard");
 	expect(await phone.getMission(missionId)).not.toBeNull();
 
-	pressLastButton("Discard");
-	await act(phone.settle);
+	await pressControl(phone, "Discard");
 	expect(await phone.getMission(missionId)).toBeNull();
 });
 
-test("sends a rejected edit again on request", async () => {
+async function renderRejectedEdit(result) {
 	const phone = await startPhone();
 	const missionId = await phone.createMission();
-	phone.server.decide = () => PLATE_REJECTION;
+	phone.server.decide = () => result;
 	await phone.services.missions.update(missionId, { notes: "Blue van" });
 	await phone.settle();
 	await renderApp(phone, SyncQueueScreen);
+	return { phone, missionId };
+}
+
+test("shows what was typed in a superseded edit, and offers to use it", async () => {
+	await renderRejectedEdit({ outcome: "applied", supersededFields: ["notes"] });
+	expect(screen.getByText("Blue van")).toBeOnTheScreen();
+	expect(queryButton("Use my version")).toBeOnTheScreen();
+});
+
+test("offers no retry of an edit to a closed mission", async () => {
+	await renderRejectedEdit({ outcome: "rejected", code: "mission_closed" });
+	expect(queryButton("Discard")).toBeOnTheScreen();
+	expect(queryButton("Try again")).toBeNull();
+});
+
+test("sends a rejected edit again on request", async () => {
+	const { phone, missionId } = await renderRejectedEdit(PLATE_REJECTION);
 	phone.server.decide = () => ({ outcome: "applied" });
 
-	pressLastButton("Try again");
-	await act(phone.settle);
+	await pressControl(phone, "Try again");
 
 	expect(phone.server.missions.get(missionId).notes).toBe("Blue van");
 	expect(screen.getByText("Everything has been sent")).toBeOnTheScreen();
