@@ -58,6 +58,7 @@ export default defineConfig([
 		rules: {
 			eqeqeq: ["error", "always", { null: "ignore" }],
 			"import/extensions": ["error", "ignorePackages"],
+			"import/named": "error",
 			"no-shadow": "error",
 			"prefer-const": "error",
 		},

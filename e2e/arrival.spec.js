@@ -1,7 +1,6 @@
 import { takeVehiclePhotos } from "./support/evidence.js";
-import { expect, goBack, openMission, test } from "./support/fixtures.js";
+import { expect, getButton, goBack, openMission, test } from "./support/fixtures.js";
 import { createMission, fillStepDetails } from "./support/forms.js";
-import { getButton } from "./support/dashboard.js";
 import {
 	arriveAndSendRecord,
 	getDocumentCard,

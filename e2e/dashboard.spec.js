@@ -1,5 +1,5 @@
-import { getButton, getSyncBanner, getTab } from "./support/dashboard.js";
-import { expect, goBack, test } from "./support/fixtures.js";
+import { getSyncBanner, getTab } from "./support/dashboard.js";
+import { expect, getButton, goBack, test } from "./support/fixtures.js";
 import { createMission } from "./support/forms.js";
 
 test("lists each mission under its tab", async ({ company, seedMission, openApp }) => {

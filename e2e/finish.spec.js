@@ -1,6 +1,5 @@
-import { expect, openMission, test } from "./support/fixtures.js";
+import { expect, getButton, openMission, test } from "./support/fixtures.js";
 import { createMission } from "./support/forms.js";
-import { getButton } from "./support/dashboard.js";
 import {
 	arriveAndSendRecord,
 	completeWork,

@@ -1,5 +1,4 @@
-import { expect, openMission, test } from "./support/fixtures.js";
-import { getButton } from "./support/dashboard.js";
+import { expect, getButton, openMission, test } from "./support/fixtures.js";
 
 test("Navigate sets off and hands the pickup to the navigation app", async ({
 	company,

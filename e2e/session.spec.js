@@ -1,5 +1,5 @@
-import { getButton, getSyncBanner, getTab, revokeTokens, signOut } from "./support/dashboard.js";
-import { expect, signIn, test } from "./support/fixtures.js";
+import { getSyncBanner, getTab, revokeTokens, signOut } from "./support/dashboard.js";
+import { expect, getButton, signIn, test } from "./support/fixtures.js";
 import { submitSignIn } from "./support/phone.js";
 
 test("refuses a wrong password inline and keeps what was typed", async ({ company, openApp }) => {

@@ -1,6 +1,6 @@
 import { setAvailability } from "../../dev/seed/operations.js";
-import { getButton, getSyncBanner, getTab, openSettings } from "../support/dashboard.js";
-import { capture, expect, goBack, signIn, test } from "../support/fixtures.js";
+import { getSyncBanner, getTab, openSettings } from "../support/dashboard.js";
+import { capture, expect, getButton, goBack, signIn, test } from "../support/fixtures.js";
 import { createMission } from "../support/forms.js";
 import { submitSignIn } from "../support/phone.js";
 

@@ -1,3 +1,4 @@
+import { scrollTo } from "../support/capture.js";
 import { capture, expect, getButton, goBack, openMission, test } from "../support/fixtures.js";
 import {
 	answerStepFields,
@@ -12,15 +13,8 @@ const LONG_NAME = "Maximiliana Featherstonehaugh-Cholmondeley de la Fontaine";
 const LONG_ADDRESS =
 	"Hard shoulder of the M62 westbound, 400 yards after junction 27, just before the Gildersome overbridge";
 
-function scrollTo(locator, block = "end") {
-	return {
-		prepare: () =>
-			locator.evaluate((element, value) => element.scrollIntoView({ block: value }), block),
-	};
-}
-
 function scrollToTop(page) {
-	return scrollTo(page.getByRole("radio", { name: "Phone call" }));
+	return scrollTo(page.getByRole("radio", { name: "Phone call" }), "end");
 }
 
 test("new mission from a phone call", async ({ company, openApp }) => {
@@ -123,7 +117,7 @@ for (const type of ["repair", "tow", "redelivery"]) {
 		await answerStepFields(page, type);
 		await expect(page.getByText("Saved", { exact: true })).toBeVisible();
 		const headings = page.getByRole("heading");
-		await capture(page, `steps-${type}-filled`, scrollTo(headings.nth(1)));
+		await capture(page, `steps-${type}-filled`, scrollTo(headings.nth(1), "end"));
 		if (type !== "redelivery") {
 			await capture(page, `steps-${type}-end`, scrollTo(headings.last(), "start"));
 		}

@@ -1,3 +1,4 @@
+import { scrollTo } from "../support/capture.js";
 import {
 	drawSignature,
 	drawWithTool,
@@ -23,13 +24,6 @@ import {
 	test,
 	waitForLink,
 } from "../support/links.js";
-
-function scrollTo(locator, block = "start") {
-	return {
-		prepare: () =>
-			locator.evaluate((element, value) => element.scrollIntoView({ block: value }), block),
-	};
-}
 
 async function captureGaragePage(page) {
 	await capture(page, "garage-page");

@@ -1,12 +1,6 @@
-import { capture, expect, goBack, openMission, test } from "../support/fixtures.js";
-import { getButton } from "../support/dashboard.js";
+import { scrollTo } from "../support/capture.js";
+import { capture, expect, getButton, goBack, openMission, test } from "../support/fixtures.js";
 import { finishMission, getDocumentCard, getSheet } from "../support/missionDetail.js";
-
-function scrollTo(locator) {
-	return {
-		prepare: () => locator.evaluate((element) => element.scrollIntoView({ block: "start" })),
-	};
-}
 
 test("mission detail, from assignment to arrival", async ({
 	company,

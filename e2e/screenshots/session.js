@@ -1,5 +1,5 @@
-import { getButton, getSyncBanner, openSettings, revokeTokens } from "../support/dashboard.js";
-import { capture, expect, signIn, test } from "../support/fixtures.js";
+import { getSyncBanner, openSettings, revokeTokens } from "../support/dashboard.js";
+import { capture, expect, getButton, signIn, test } from "../support/fixtures.js";
 import { submitSignIn } from "../support/phone.js";
 
 test("sign-in", async ({ company, database, openApp }) => {

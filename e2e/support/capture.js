@@ -69,3 +69,11 @@ export async function capture(page, name, { prepare } = {}) {
 	}
 	await applyVariant(page, initialVariant);
 }
+
+/** Returns the options of a `capture` that first scrolls `locator` to `block` of its container. */
+export function scrollTo(locator, block = "start") {
+	return {
+		prepare: () =>
+			locator.evaluate((element, value) => element.scrollIntoView({ block: value }), block),
+	};
+}

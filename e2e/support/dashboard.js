@@ -1,7 +1,5 @@
 import { getButton } from "./phone.js";
 
-export { getButton };
-
 export function getTab(page, name) {
 	return page.getByRole("tab", { name });
 }

@@ -39,7 +39,7 @@ export const test = baseTest.extend({
 	},
 });
 
-export function findUrl(text) {
+function findUrl(text) {
 	return text.match(/http\S+\/(?:sign|track)\/\w+/)[0];
 }
 

@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import { getRequiredSigners } from "../../frontend/domain/media.js";
 import { collectSignature, takeVehiclePhotos } from "./evidence.js";
 import { fillStepDetails } from "./forms.js";
-import { getButton } from "./dashboard.js";
+import { getButton } from "./phone.js";
 
 export function getSheet(page, name) {
 	return page.getByRole("dialog", { name });

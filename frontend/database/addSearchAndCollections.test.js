@@ -73,7 +73,7 @@ beforeAll(async () => {
 	database = await openDatabase(sqlite, "user.db", USER_MIGRATIONS);
 });
 
-function search(term) {
+function findMatches(term) {
 	const filter = { terms: [term], limit: MISSION_COUNT, closedAfterMs: 0 };
 	return database.read((connection) => searchMissions(connection, filter));
 }
@@ -84,8 +84,8 @@ test("keeps every mission, operation and upload", async () => {
 });
 
 test("makes every stored mission searchable", async () => {
-	expect(await search("harrogateroad")).toHaveLength(MISSION_COUNT);
-	expect(await search("lucjaweiss")).toMatchObject([{ id: "unsent" }]);
+	expect(await findMatches("harrogateroad")).toHaveLength(MISSION_COUNT);
+	expect(await findMatches("lucjaweiss")).toMatchObject([{ id: "unsent" }]);
 });
 
 test("makes stored plates and garages known", async () => {

@@ -2,21 +2,21 @@ import { codeRedemptionSchema, parseInvitationLink } from "./accounts.js";
 
 const VALID_INPUT = { email: "jo@example.com", code: "7K4M-92QD", password: "a passphrase" };
 
-function parse(changes) {
+function parseRedemption(changes) {
 	return codeRedemptionSchema.safeParse({ ...VALID_INPUT, ...changes });
 }
 
 describe("codeRedemptionSchema", () => {
 	test.each(["7k4m92qd", " 7K4M 92QD ", "7k4m – 92qd"])("accepts the code typed as %p", (code) => {
-		expect(parse({ code }).data.code).toBe("7K4M92QD");
+		expect(parseRedemption({ code }).data.code).toBe("7K4M92QD");
 	});
 
 	test("keeps the spaces around a password", () => {
-		expect(parse({ password: " two words " }).data.password).toBe(" two words ");
+		expect(parseRedemption({ password: " two words " }).data.password).toBe(" two words ");
 	});
 
 	test.each(["x".repeat(72), "é".repeat(36)])("accepts a password of 72 bytes", (password) => {
-		expect(parse({ password }).success).toBe(true);
+		expect(parseRedemption({ password }).success).toBe(true);
 	});
 
 	test.each([
@@ -27,7 +27,7 @@ describe("codeRedemptionSchema", () => {
 		[{ password: "x".repeat(73) }, /at most 72 characters/],
 		[{ password: "é".repeat(37) }, /accents and emoji/],
 	])("names the fault of %p", (changes, expected) => {
-		expect(parse(changes).error.issues[0].message).toMatch(expected);
+		expect(parseRedemption(changes).error.issues[0].message).toMatch(expected);
 	});
 });
 

@@ -115,7 +115,7 @@ export function getMissingStepFields({ type, typeData }) {
 	);
 }
 
-export function countAnsweredItems(checklist) {
+function countAnsweredItems(checklist) {
 	return CHECKLIST_ITEMS.filter((item) => checklist?.[item.name] != null).length;
 }
 

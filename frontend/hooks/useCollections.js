@@ -1,14 +1,10 @@
-import { useQuery } from "@tanstack/react-query";
 import { useUserServices } from "../context/SessionContext.js";
 import { MINUTE_MS } from "../utils/time.js";
 import { useLocalQuery } from "./useLocalQuery.js";
-import { useIsOnline } from "./useSyncStatus.js";
+import { useOnlineQuery } from "./useOnlineQuery.js";
 
 function usePolledQuery(queryKey, queryFn) {
-	const isOnline = useIsOnline();
-	const query = useQuery({ queryKey, queryFn, enabled: isOnline, refetchInterval: MINUTE_MS });
-	const error = isOnline ? query.error : { code: "network_unreachable" };
-	return { data: query.data, updatedAtMs: query.dataUpdatedAt, error, refetch: query.refetch };
+	return useOnlineQuery(queryKey, queryFn, { refetchInterval: MINUTE_MS });
 }
 
 /**

@@ -1,20 +1,13 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import { useUserServices } from "../context/SessionContext.js";
-import { useIsOnline } from "./useSyncStatus.js";
+import { useOnlineQuery } from "./useOnlineQuery.js";
 
 const QUERY_KEY = ["users"];
 
 /** Returns the query of `{users, invitations}`, which loads again when the connection returns. */
 export function useUsers() {
 	const { administration } = useUserServices();
-	const isOnline = useIsOnline();
-	const query = useQuery({
-		queryKey: QUERY_KEY,
-		queryFn: administration.listUsers,
-		enabled: isOnline,
-	});
-	const error = isOnline ? query.error : { code: "network_unreachable" };
-	return { data: query.data, error, refetch: query.refetch };
+	return useOnlineQuery(QUERY_KEY, administration.listUsers);
 }
 
 /** Returns the administration service's writes, each of which also updates what `useUsers` shows. */

@@ -4,7 +4,7 @@ import { useImperativeHandle, useRef, useState } from "react";
 export { FlashList as BottomSheetFlatList } from "@shopify/flash-list";
 
 /** The published mock renders a modal's content even while it is dismissed; this one does not. */
-export function BottomSheetModal({ ref, children, footerComponent: Footer, onDismiss }) {
+export function BottomSheetModal({ ref, children, onDismiss }) {
 	const [isPresented, setIsPresented] = useState(false);
 	const isPresentedRef = useRef(false);
 
@@ -23,14 +23,5 @@ export function BottomSheetModal({ ref, children, footerComponent: Footer, onDis
 
 	useImperativeHandle(ref, () => ({ present, dismiss, close: dismiss, forceClose: dismiss }));
 
-	return isPresented ? (
-		<>
-			{children}
-			{Footer && <Footer />}
-		</>
-	) : null;
-}
-
-export function BottomSheetFooter({ children }) {
-	return children;
+	return isPresented ? children : null;
 }

@@ -1,5 +1,6 @@
 import { DOCUMENT_LABELS } from "../domain/labels.js";
 import { formatCount } from "../utils/text.js";
+import { CONTENT_STYLES } from "./contentStyles.js";
 import { getDocumentMedia, getPhotos, getSketches } from "./documentMedia.js";
 import { renderDropOff } from "./dropOff.js";
 import { renderFigureRows } from "./figures.js";
@@ -16,8 +17,6 @@ import {
 } from "./overview.js";
 import { renderPickupReadings, renderStepDetails } from "./stepDetails.js";
 import { renderStyles } from "./styles.js";
-
-export { getDocumentMedia };
 
 function renderPickupSections(mission, company, images) {
 	const blocks = [
@@ -60,7 +59,7 @@ export function renderDocumentHtml({ kind, mission, company, images, generatedAt
 						content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
 					/>
 					<title>${DOCUMENT_LABELS[kind]} ${mission.reference}</title>
-					${renderStyles(mission.reference)}
+					${renderStyles(mission.reference)} ${CONTENT_STYLES}
 				</head>
 				<body>
 					${[

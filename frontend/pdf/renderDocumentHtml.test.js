@@ -5,7 +5,8 @@ import {
 	createSampleSignature,
 	SAMPLE_COMPANY,
 } from "../jest/documentSamples.js";
-import { getDocumentMedia, renderDocumentHtml } from "./renderDocumentHtml.js";
+import { getDocumentMedia } from "./documentMedia.js";
+import { renderDocumentHtml } from "./renderDocumentHtml.js";
 
 const IMAGE = "data:image/jpeg;base64,AAAA";
 const ARROW = { tool: "arrow", color: "#FF3B30", size: 12, path: "M10 20 L300 400" };

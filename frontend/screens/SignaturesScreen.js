@@ -3,8 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Badge } from "../components/Badge.js";
 import { Button } from "../components/Button.js";
 import { Card } from "../components/Card.js";
-import { Paper } from "../components/drawing/Paper.js";
-import { ShapeLayer } from "../components/drawing/ShapeLayer.js";
+import { SignaturePreview } from "../components/drawing/SignaturePreview.js";
 import { Icon } from "../components/Icon.js";
 import { ListRow } from "../components/ListRow.js";
 import { PressableScale } from "../components/PressableScale.js";
@@ -80,7 +79,7 @@ function SignerList({ mission, canRecord }) {
 function SignerCard({ mission, signer, onSign }) {
 	const navigation = useNavigation();
 	const { colors } = useTheme();
-	const now = useNow();
+	const nowMs = useNow();
 	const signature = findSignature(mission, signer);
 	const label = SIGNER_LABELS[signer];
 	return (
@@ -105,22 +104,10 @@ function SignerCard({ mission, signer, onSign }) {
 			/>
 			{signature && (
 				<View style={styles.signature}>
-					<View
-						accessible
-						role="img"
-						aria-label={`Signature of ${signature.signerName}`}
-						style={[styles.preview, { borderColor: colors.border }]}
-					>
-						<Paper />
-						<ShapeLayer
-							shapes={signature.annotations}
-							width={signature.width}
-							height={signature.height}
-						/>
-					</View>
+					<SignaturePreview signature={signature} style={styles.preview} />
 					<View style={styles.details}>
 						<Text variant="secondary" style={styles.time}>
-							Signed {formatDayAndTime(signature.createdAt, now)}
+							Signed {formatDayAndTime(signature.createdAt, nowMs)}
 						</Text>
 						{onSign && (
 							<Button
@@ -163,7 +150,7 @@ const styles = StyleSheet.create({
 	header: { minHeight: 0, paddingVertical: 0 },
 	dropOff: { marginVertical: -SPACING.xs, paddingVertical: SPACING.xs },
 	signature: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-	preview: { flex: 5, height: 88, overflow: "hidden", borderRadius: RADIUS.input, borderWidth: 1 },
+	preview: { flex: 5, height: 88 },
 	details: { flex: 4, gap: SPACING.sm },
 	time: { textAlign: "center" },
 	prompt: {

@@ -52,7 +52,7 @@ function SketchEditor({ missionId, initialSketch }) {
 			const uri = await viewCapture.capturePng(captureRef, SKETCH_SIZE);
 			const sketch = { uri, category, ...SKETCH_SIZE, annotations: drawing.shapes };
 			await media.addSketch(missionId, sketch, { replacesId });
-			showToast("Sketch saved.");
+			showToast("Sketch saved");
 		}
 		guard.leave();
 	});

@@ -1,7 +1,7 @@
 import { START_TIME_MS } from "../jest/scriptedServer.js";
 import { startPhone } from "../jest/startPhone.js";
 
-async function arrive() {
+async function startOnSite() {
 	const phone = await startPhone();
 	const id = await phone.createMission();
 	await phone.services.steps.arrive(id);
@@ -15,7 +15,7 @@ function listRecipients(server) {
 }
 
 test("holds the pickup record until the user answers", async () => {
-	const { phone } = await arrive();
+	const { phone } = await startOnSite();
 	expect(listRecipients(phone.server)).toEqual([]);
 });
 
@@ -26,7 +26,7 @@ test.each([
 ])(
 	"sends the pickup record to $expected after the answer $answer",
 	async ({ answer, expected }) => {
-		const { phone, pickup } = await arrive();
+		const { phone, pickup } = await startOnSite();
 
 		await phone.services.documents.confirmPickup(pickup, answer);
 		await phone.settle();
@@ -36,7 +36,7 @@ test.each([
 );
 
 test("prints a corrected address in the PDF", async () => {
-	const { phone, pickup } = await arrive();
+	const { phone, pickup } = await startOnSite();
 
 	await phone.services.documents.confirmPickup(pickup, "corrected@example.com");
 	await phone.settle();
@@ -45,7 +45,7 @@ test("prints a corrected address in the PDF", async () => {
 });
 
 test("sends an unanswered pickup record to the platform only when the mission closes", async () => {
-	const { phone, id } = await arrive();
+	const { phone, id } = await startOnSite();
 
 	const closedAt = new Date(START_TIME_MS).toISOString();
 	phone.server.updateMission(id, { status: "cancelled", closedAt });
@@ -55,7 +55,7 @@ test("sends an unanswered pickup record to the platform only when the mission cl
 });
 
 test("sends an unanswered pickup record to the platform only when the mission leaves", async () => {
-	const { phone, id } = await arrive();
+	const { phone, id } = await startOnSite();
 
 	phone.server.nextPage = { removedIds: [id] };
 	await phone.settle();
@@ -130,7 +130,7 @@ test("finishes a PDF build that a kill interrupted", async () => {
 });
 
 test("rebuilds a resent pickup record with the current photos", async () => {
-	const { phone, id, pickup } = await arrive();
+	const { phone, id, pickup } = await startOnSite();
 	await phone.services.documents.confirmPickup(pickup, null);
 	await phone.addPhoto(id);
 
@@ -141,7 +141,7 @@ test("rebuilds a resent pickup record with the current photos", async () => {
 });
 
 test("resends a finished mission's report without building it again", async () => {
-	const { phone, id } = await arrive();
+	const { phone, id } = await startOnSite();
 	await phone.completeRepair(id);
 	await phone.services.steps.finish(id);
 	await phone.settle();
@@ -169,7 +169,7 @@ test("embeds photos and signatures in a report built offline", async () => {
 });
 
 test("opens a PDF after the documents directory moves", async () => {
-	const { phone, pickup } = await arrive();
+	const { phone, pickup } = await startOnSite();
 	await phone.device.moveDocumentsDirectory();
 
 	await phone.services.documents.view(pickup);

@@ -14,8 +14,6 @@ import { joinDetails } from "../../../frontend/utils/text.js";
 import { formatDayAndTime } from "../../../frontend/utils/time.js";
 import { html } from "../page.js";
 
-const PROBLEM_BADGE = { label: "Problem", tone: "danger" };
-
 export function renderBadge({ label, tone }) {
 	return html`<span class="badge ${tone}">${label}</span>`;
 }
@@ -26,7 +24,7 @@ function renderMissionRow(mission, isSelected) {
 			<strong>${mission.member.name}</strong>
 			<small>${joinDetails(mission.reference, TYPE_LABELS[mission.type].label)}</small>
 		</div>
-		${renderBadge(mission.problemReportedAt ? PROBLEM_BADGE : getStatusLabel(mission))}
+		${renderBadge(getStatusLabel(mission))}
 	</a>`;
 }
 

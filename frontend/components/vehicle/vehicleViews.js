@@ -8,7 +8,7 @@ function createCircle(x, y, radius) {
 	return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
-function formatCoordinates(coordinates) {
+function formatPathPoint(coordinates) {
 	return coordinates.map((value) => value.toFixed(1)).join(" ");
 }
 
@@ -18,7 +18,7 @@ function createWheel(x, y) {
 			const angle = (index * 2 * Math.PI) / 5 - Math.PI / 2;
 			const inner = [x + 6 * Math.cos(angle + spread * 2), y + 6 * Math.sin(angle + spread * 2)];
 			const outer = [x + 23 * Math.cos(angle + spread), y + 23 * Math.sin(angle + spread)];
-			return `M${formatCoordinates(inner)}L${formatCoordinates(outer)}`;
+			return `M${formatPathPoint(inner)}L${formatPathPoint(outer)}`;
 		}),
 	);
 	return [

@@ -7,6 +7,7 @@ import {
 	SAM,
 	scriptServer,
 } from "../../jest/dispatchSamples.js";
+import { queryButton } from "../../jest/formActions.js";
 import { renderApp } from "../../jest/renderApp.js";
 import { startPhone } from "../../jest/startPhone.js";
 import { DashboardScreen } from "./DashboardScreen.js";
@@ -18,10 +19,6 @@ async function renderDashboard({ record, user } = {}) {
 		await receiveMission(phone, record);
 	}
 	return { phone, ...(await renderApp(phone, DashboardScreen)) };
-}
-
-function queryButton(name) {
-	return screen.queryByRole("button", { name });
 }
 
 test("offers to create the first mission", async () => {

@@ -6,8 +6,8 @@ import { useSession, useUserServices } from "../../context/SessionContext.js";
 import { useToast } from "../../context/ToastContext.js";
 import { isIncomingTransfer } from "../../domain/status.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useTransferActions } from "../../hooks/useTransferActions.js";
 import { SPACING } from "../../theme/tokens.js";
+import { TransferAnswers } from "../shared/TransferAnswers.js";
 import { TransferCountdown } from "../shared/TransferCountdown.js";
 
 /** The foot of a card whose mission waits for an answer. */
@@ -22,37 +22,9 @@ export function MissionAnswer({ mission, onAccepted }) {
 			<TransferCountdown mission={mission} />
 			{isAssignedToUser && <AssignmentAnswer mission={mission} onAccepted={onAccepted} />}
 			{isIncomingTransfer(mission, user.id) && (
-				<TransferAnswer mission={mission} onAccepted={onAccepted} />
+				<TransferAnswers isCompact mission={mission} onAccepted={onAccepted} />
 			)}
 		</View>
-	);
-}
-
-function TransferAnswer({ mission, onAccepted }) {
-	const { accept, decline } = useTransferActions(mission);
-
-	async function acceptTransfer() {
-		if (await accept.run()) {
-			onAccepted();
-		}
-	}
-
-	return (
-		<ActionRow
-			isCompact
-			secondary={{
-				label: "Decline",
-				isLoading: decline.isRunning,
-				isDisabled: accept.isRunning,
-				onPress: decline.run,
-			}}
-			primary={{
-				label: "Accept",
-				isLoading: accept.isRunning,
-				isDisabled: decline.isRunning,
-				onPress: acceptTransfer,
-			}}
-		/>
 	);
 }
 

@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { ActionRow } from "../../components/ActionRow.js";
 import { Card } from "../../components/Card.js";
 import { Text } from "../../components/Text.js";
 import { useSession } from "../../context/SessionContext.js";
 import { getPendingTransfer } from "../../domain/status.js";
-import { useIsOnline } from "../../hooks/useSyncStatus.js";
-import { useTransferActions } from "../../hooks/useTransferActions.js";
 import { getFirstName } from "../../utils/text.js";
+import { TransferAnswers } from "../shared/TransferAnswers.js";
 import { TransferCountdown } from "../shared/TransferCountdown.js";
 
 /** The mission's pending transfer, as its target, its sender or a dispatcher sees it. */
 export function TransferNotice({ mission }) {
+	const navigation = useNavigation();
 	const { user } = useSession();
 	const transfer = getPendingTransfer(mission);
 	if (!transfer) {
@@ -22,7 +21,7 @@ export function TransferNotice({ mission }) {
 			<TransferCountdown mission={mission} />
 			<Text>“{transfer.reason}”</Text>
 			{isTarget ? (
-				<TransferAnswers mission={mission} />
+				<TransferAnswers mission={mission} onDeclined={navigation.popToTop} />
 			) : (
 				<Text variant="secondary">{describeWait(transfer, user.id)}</Text>
 			)}
@@ -35,37 +34,4 @@ function describeWait({ fromUserId, fromUserName, toUserName, previousStatus }, 
 	const outcome = `It stays with ${holder} unless ${getFirstName(toUserName)} accepts.`;
 	const canWithdraw = fromUserId === userId && previousStatus !== "assigned";
 	return canWithdraw ? `${outcome} Taking the next step withdraws the offer.` : outcome;
-}
-
-function TransferAnswers({ mission }) {
-	const navigation = useNavigation();
-	const isOnline = useIsOnline();
-	const { accept, decline } = useTransferActions(mission);
-
-	async function handleDecline() {
-		if (await decline.run()) {
-			navigation.popToTop();
-		}
-	}
-
-	return (
-		<>
-			<ActionRow
-				secondary={{
-					label: "Decline",
-					isLoading: decline.isRunning,
-					isDisabled: !isOnline || accept.isRunning,
-					onPress: handleDecline,
-				}}
-				primary={{
-					label: "Accept",
-					icon: "checkmark",
-					isLoading: accept.isRunning,
-					isDisabled: !isOnline || decline.isRunning,
-					onPress: accept.run,
-				}}
-			/>
-			{!isOnline && <Text variant="secondary">Answering needs a connection.</Text>}
-		</>
-	);
 }

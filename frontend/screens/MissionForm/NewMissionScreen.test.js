@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import PickerSelect from "react-native-picker-select";
 import { EMPTY_MISSION_FORM } from "../../domain/missionForm.js";
 import { AUTOSAVE_DELAY_MS } from "../../hooks/useAutosave.js";
+import { pressControl } from "../../jest/formActions.js";
 import { renderApp } from "../../jest/renderApp.js";
 import { startPhone } from "../../jest/startPhone.js";
 import { MINUTE_MS } from "../../utils/time.js";
@@ -23,10 +24,6 @@ function typeText(label, text) {
 	return runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
-function press(name, role = "button") {
-	return runAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 async function fillRepair() {
 	await runAndSettle(() => screen.UNSAFE_getByType(PickerSelect).props.onValueChange("repair"));
 	await typeText("Member’s name", "Amelia Hart");
@@ -38,25 +35,25 @@ describe("position", () => {
 	beforeEach(() => renderApp(phone, NewMissionScreen));
 
 	test("stands in for the address when there is no geocoder", async () => {
-		await press("On the road", "radio");
+		await pressControl(phone, "On the road", "radio");
 
 		expect(screen.getByLabelText("Pickup address")).toHaveDisplayValue("53.90000, -1.50000");
 	});
 
 	test("is cleared when the address is retyped", async () => {
-		await press("On the road", "radio");
+		await pressControl(phone, "On the road", "radio");
 		await fillRepair();
 
-		await press("Create mission");
+		await pressControl(phone, "Create mission");
 
 		const expected = { address: "14 Kirkstall Lane", lat: null, lng: null };
 		expect(phone.server.appliedOperations[0].payload.pickup).toEqual(expected);
 	});
 
 	test("is dropped when the source goes back to a phone call", async () => {
-		await press("On the road", "radio");
+		await pressControl(phone, "On the road", "radio");
 
-		await press("Phone call", "radio");
+		await pressControl(phone, "Phone call", "radio");
 
 		expect(screen.getByLabelText("Pickup address")).toHaveDisplayValue("");
 	});
@@ -65,7 +62,7 @@ describe("position", () => {
 		let answerLookup;
 		const lookup = new Promise((resolve) => (answerLookup = resolve));
 		phone.server.intercept = ({ url }) => (url === "/geo/reverse" ? lookup : null);
-		await press("On the road", "radio");
+		await pressControl(phone, "On the road", "radio");
 		await typeText("Pickup address", "M621");
 
 		await runAndSettle(() => answerLookup({ status: 200, data: { address: "Late answer" } }));
@@ -75,7 +72,7 @@ describe("position", () => {
 
 	test("gives way to a typed address when GPS never answers", async () => {
 		phone.device.setGpsSilent(true);
-		await press("On the road", "radio");
+		await pressControl(phone, "On the road", "radio");
 
 		await runAndSettle(() => phone.device.advanceTime(MINUTE_MS));
 
@@ -88,8 +85,8 @@ describe("creation", () => {
 		const { openedRoutes } = await renderApp(phone, NewMissionScreen);
 		await fillRepair();
 
-		await press("Create mission");
-		await press("Create mission");
+		await pressControl(phone, "Create mission");
+		await pressControl(phone, "Create mission");
 
 		const [missionId] = phone.server.missions.keys();
 		expect(phone.server.missions.size).toBe(1);
@@ -99,7 +96,7 @@ describe("creation", () => {
 	test("leaves no draft behind", async () => {
 		await renderApp(phone, NewMissionScreen);
 		await fillRepair();
-		await press("Create mission");
+		await pressControl(phone, "Create mission");
 
 		await runAndSettle(() => phone.device.advanceTime(AUTOSAVE_DELAY_MS));
 
@@ -111,7 +108,7 @@ describe("creation", () => {
 		await fillRepair();
 		phone.device.setDiskFull(true);
 
-		await press("Create mission");
+		await pressControl(phone, "Create mission");
 
 		expect(screen.getByText(/^This phone’s storage is full/)).toBeOnTheScreen();
 		expect(screen.getByLabelText("Member’s name")).toHaveDisplayValue("Amelia Hart");
@@ -125,8 +122,8 @@ test("discards a restored draft once confirmed", async () => {
 	await renderApp(phone, NewMissionScreen);
 	expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Gate 4");
 
-	await press("Discard");
-	await press("Discard draft");
+	await pressControl(phone, "Discard");
+	await pressControl(phone, "Discard draft");
 
 	expect(screen.getByLabelText("Notes")).toHaveDisplayValue("");
 	expect(await phone.services.drafts.get(DRAFT_KEY)).toBeNull();

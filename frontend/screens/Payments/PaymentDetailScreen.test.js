@@ -5,6 +5,7 @@ import {
 	receiveMission,
 	scriptServer,
 } from "../../jest/dispatchSamples.js";
+import { queryButton } from "../../jest/formActions.js";
 import { renderApp } from "../../jest/renderApp.js";
 import { renderMissionScreen } from "../../jest/renderMissionScreen.js";
 import { startPhone } from "../../jest/startPhone.js";
@@ -42,10 +43,6 @@ async function renderPayment({ payment, mission, shouldCharge }) {
 	});
 	await act(phone.settle);
 	return phone;
-}
-
-function queryButton(name) {
-	return screen.queryByRole("button", { name });
 }
 
 test("starts the terminal once when it opens after validation", async () => {

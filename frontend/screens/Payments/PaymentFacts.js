@@ -1,12 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { Card } from "../../components/Card.js";
-import { Paper } from "../../components/drawing/Paper.js";
-import { ShapeLayer } from "../../components/drawing/ShapeLayer.js";
+import { SignaturePreview } from "../../components/drawing/SignaturePreview.js";
 import { Text } from "../../components/Text.js";
-import { useTheme } from "../../context/ThemeContext.js";
 import { PAYMENT_METHOD_LABELS } from "../../domain/labels.js";
 import { useNow } from "../../hooks/useNow.js";
-import { RADIUS, SPACING } from "../../theme/tokens.js";
+import { SPACING } from "../../theme/tokens.js";
 import { formatDayAndTime } from "../../utils/time.js";
 
 /** Lists `[label, value]` pairs, leaving out those without a value. */
@@ -24,7 +22,6 @@ export function FactList({ facts }) {
 }
 
 export function PaymentFacts({ payment, signature }) {
-	const { colors } = useTheme();
 	const nowMs = useNow();
 	return (
 		<Card title="Details">
@@ -39,22 +36,7 @@ export function PaymentFacts({ payment, signature }) {
 					["Signed by", signature?.signerName],
 				]}
 			/>
-			{signature && (
-				<View
-					accessible
-					role="img"
-					aria-label={`Signature of ${signature.signerName}`}
-					style={[styles.signature, { borderColor: colors.border }]}
-				>
-					<Paper>
-						<ShapeLayer
-							shapes={signature.annotations}
-							width={signature.width}
-							height={signature.height}
-						/>
-					</Paper>
-				</View>
-			)}
+			{signature && <SignaturePreview signature={signature} style={styles.signature} />}
 		</Card>
 	);
 }
@@ -62,5 +44,5 @@ export function PaymentFacts({ payment, signature }) {
 const styles = StyleSheet.create({
 	fact: { flexDirection: "row", gap: SPACING.lg },
 	value: { flex: 1, textAlign: "right" },
-	signature: { height: 120, overflow: "hidden", borderWidth: 1, borderRadius: RADIUS.input },
+	signature: { height: 120 },
 });

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import PickerSelect from "react-native-picker-select";
+import { pressControl } from "../../jest/formActions.js";
 import { renderApp } from "../../jest/renderApp.js";
 import { startPhone } from "../../jest/startPhone.js";
 import { PaymentFormScreen } from "./PaymentFormScreen.js";
@@ -14,13 +15,9 @@ async function renderForm(draft) {
 	}
 	const navigation = await renderApp(phone, PaymentFormScreen, { missionId });
 
-	async function pressButton(name) {
-		await act(async () => fireEvent.press(screen.getByRole("button", { name })));
-		await act(phone.settle);
-	}
 	return {
 		...navigation,
-		pressButton,
+		pressButton: (name) => pressControl(phone, name),
 		getDraft: () => phone.services.payments.getDraft(missionId),
 	};
 }

@@ -11,7 +11,6 @@ import { Text } from "../../components/Text.js";
 import { TextField } from "../../components/TextField.js";
 import { useAnnouncement } from "../../components/useAnnouncement.js";
 import { toSearchKey } from "../../domain/search.js";
-import { useServerNow } from "../../hooks/useNow.js";
 import { useMissionSearch } from "../../hooks/useSearch.js";
 import { SPACING } from "../../theme/tokens.js";
 import { formatCount } from "../../utils/text.js";
@@ -104,7 +103,6 @@ function SearchMessage({ query: { data, error, refetch } }) {
 
 function ResultList({ text, missions, onAccepted }) {
 	const insets = useSafeAreaInsets();
-	const nowMs = useServerNow();
 	const hasMore = missions.length > RESULT_LIMIT;
 	const summary = hasMore
 		? `First ${RESULT_LIMIT} missions`
@@ -123,7 +121,7 @@ function ResultList({ text, missions, onAccepted }) {
 			keyExtractor={(mission) => mission.id}
 			renderItem={({ item }) => (
 				<View style={styles.item}>
-					<MissionCard mission={item} nowMs={nowMs} onAccepted={() => onAccepted(item.id)} />
+					<MissionCard mission={item} onAccepted={() => onAccepted(item.id)} />
 				</View>
 			)}
 			ListHeaderComponent={

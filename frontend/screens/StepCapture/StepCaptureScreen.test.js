@@ -39,7 +39,7 @@ function typeText(label, text) {
 	return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
-function press(name, role = "button") {
+function pressWithoutSync(name, role = "button") {
 	return act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
@@ -65,9 +65,9 @@ describe("autosave", () => {
 
 	test("flushes on going back", async () => {
 		const { phone, getTypeData } = await openStepCapture("repair");
-		await press("No", "radio");
+		await pressWithoutSync("No", "radio");
 
-		await press("Back");
+		await pressWithoutSync("Back");
 		await act(phone.settle);
 
 		expect(await getTypeData()).toEqual({ isFixed: false });
@@ -91,7 +91,7 @@ describe("autosave", () => {
 		expect(screen.getByText("Not saved")).toBeOnTheScreen();
 		phone.device.setDiskFull(false);
 
-		await press("Try again");
+		await pressWithoutSync("Try again");
 		await act(phone.settle);
 
 		expect(await getTypeData()).toEqual({ diagnosis: "Starter clicks" });
@@ -103,7 +103,7 @@ describe("towing", () => {
 		const { hasGoneBack } = await openStepCapture("tow");
 		await typeText("Odometer", "48,21");
 
-		await press("Done");
+		await pressWithoutSync("Done");
 
 		expect(await screen.findByText(/looks like a decimal/)).toBeOnTheScreen();
 		expect(hasGoneBack()).toBe(false);
@@ -123,10 +123,10 @@ describe("towing", () => {
 	test("restores the reading when the unreadable mark is cleared", async () => {
 		const { getAutosavedTypeData } = await openStepCapture("tow");
 		await typeText("Odometer", "48.210");
-		await press("Odometer unreadable", "checkbox");
+		await pressWithoutSync("Odometer unreadable", "checkbox");
 		expect(await getAutosavedTypeData()).toEqual({ pickupOdometer: "unreadable" });
 
-		await press("Odometer unreadable", "checkbox");
+		await pressWithoutSync("Odometer unreadable", "checkbox");
 
 		expect(await getAutosavedTypeData()).toEqual({ pickupOdometer: 48210 });
 	});
@@ -144,10 +144,10 @@ describe("towing", () => {
 	test("stores only the answered checklist items", async () => {
 		const { getAutosavedTypeData } = await openStepCapture("tow");
 
-		await press("Scene made safe", "checkbox");
-		await press("Scene made safe", "checkbox");
-		await press("Keys received", "checkbox");
-		await press("Not applicable: Keys received", "switch");
+		await pressWithoutSync("Scene made safe", "checkbox");
+		await pressWithoutSync("Scene made safe", "checkbox");
+		await pressWithoutSync("Keys received", "checkbox");
+		await pressWithoutSync("Not applicable: Keys received", "switch");
 
 		expect(await getAutosavedTypeData()).toEqual({
 			loadingChecklist: { keysReceived: "notApplicable" },
@@ -158,11 +158,11 @@ describe("towing", () => {
 test("adds, counts and removes parts", async () => {
 	const { getAutosavedTypeData } = await openStepCapture("repair");
 
-	await press("Battery");
-	await press("Add a part by name");
+	await pressWithoutSync("Battery");
+	await pressWithoutSync("Add a part by name");
 	await typeText("Part 2", "Clamp");
-	await press("One more Clamp");
-	await press("Remove Battery");
+	await pressWithoutSync("One more Clamp");
+	await pressWithoutSync("Remove Battery");
 
 	expect(await getAutosavedTypeData()).toEqual({ parts: [{ name: "Clamp", quantity: 2 }] });
 });
@@ -170,7 +170,7 @@ test("adds, counts and removes parts", async () => {
 test("offers the member as the recipient of a redelivery", async () => {
 	const { getAutosavedTypeData } = await openStepCapture("redelivery");
 
-	await press("Use Amelia Hart");
+	await pressWithoutSync("Use Amelia Hart");
 
 	expect(await getAutosavedTypeData()).toEqual({ recipientName: "Amelia Hart" });
 });

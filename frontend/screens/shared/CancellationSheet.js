@@ -40,7 +40,7 @@ export function CancellationSheet() {
 			<Card isInset>
 				<MissionSummary mission={mission} />
 			</Card>
-			<Notice tone="danger" title="Called off by the platform" message={mission.statusReason} />
+			<Notice tone="danger" title="Cancelled by the platform" message={mission.statusReason} />
 			<Button label="Understood" onPress={() => acknowledge.run(mission.id)} />
 		</Sheet>
 	);

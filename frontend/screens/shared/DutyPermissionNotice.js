@@ -16,7 +16,7 @@ export function DutyPermissionNotice() {
 		<Notice
 			tone="warning"
 			{...CONSEQUENCES[missingNames[0]]}
-			action={{ label: isBlocked ? "Open settings" : "Allow", onPress: request.run }}
+			action={{ label: isBlocked ? "Open Settings" : "Allow", onPress: request.run }}
 		/>
 	);
 }

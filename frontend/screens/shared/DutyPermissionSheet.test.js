@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+import { pressControl } from "../../jest/formActions.js";
 import { renderApp } from "../../jest/renderApp.js";
 import { startPhone } from "../../jest/startPhone.js";
 import { DutyPermissionNotice } from "./DutyPermissionNotice.js";
@@ -6,16 +7,11 @@ import { DutyPermissionSheet } from "./DutyPermissionSheet.js";
 
 const UNASKED = { permissions: { location: "undetermined", notifications: "undetermined" } };
 
-async function pressButton(phone, name) {
-	fireEvent.press(screen.getByRole("button", { name }));
-	await act(phone.settle);
-}
-
 test("asks for both permissions after giving the reasons, then tracks", async () => {
 	const phone = await startPhone(UNASKED);
 	await renderApp(phone, DutyPermissionSheet);
 
-	await pressButton(phone, "Continue");
+	await pressControl(phone, "Continue");
 
 	expect(phone.device.permissionRequests).toEqual(["location", "notifications"]);
 	expect(phone.device.isTracking()).toBe(true);
@@ -24,7 +20,7 @@ test("asks for both permissions after giving the reasons, then tracks", async ()
 test("does not ask again after Not now and a restart", async () => {
 	const phone = await startPhone(UNASKED);
 	await renderApp(phone, DutyPermissionSheet);
-	await pressButton(phone, "Not now");
+	await pressControl(phone, "Not now");
 	screen.unmount();
 
 	await phone.restart();
@@ -37,7 +33,7 @@ test("points to Settings once the system will show no prompt", async () => {
 	const phone = await startPhone({ permissions: { location: "blocked" } });
 	await renderApp(phone, DutyPermissionNotice);
 
-	await pressButton(phone, "Open settings");
+	await pressControl(phone, "Open Settings");
 
 	expect(phone.device.openedUrls).toEqual(["app-settings:"]);
 });

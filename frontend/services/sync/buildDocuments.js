@@ -5,7 +5,8 @@ import {
 	markDocumentBuilt,
 	postponeUpload,
 } from "../../database/uploads.js";
-import { getDocumentMedia, renderDocumentHtml } from "../../pdf/renderDocumentHtml.js";
+import { getDocumentMedia } from "../../pdf/documentMedia.js";
+import { renderDocumentHtml } from "../../pdf/renderDocumentHtml.js";
 import { MINUTE_MS } from "../../utils/time.js";
 import { withTimeout } from "../../utils/withTimeout.js";
 import { isDrawing } from "../filePaths.js";
