@@ -1,4 +1,5 @@
 import {
+	fetchAppLink,
 	fillInvitation,
 	findCode,
 	getInput,
@@ -25,7 +26,7 @@ test("invitation: an invited technician joins by the e-mail's link and signs in"
 	const message = await inbox.waitForMessage(email, /Invitation/);
 	const { page, device } = await openApp(null);
 	await expect(getButton(page, "Sign in")).toBeVisible();
-	await device.openLink(message.text.match(/layby:\S+/)[0]);
+	await device.openLink(await fetchAppLink(message));
 	await getInput(page, "Choose a password").fill(NEW_PASSWORD);
 	await getButton(page, "Join and sign in").click();
 

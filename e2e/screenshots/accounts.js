@@ -1,4 +1,5 @@
 import {
+	fetchAppLink,
 	fillInvitation,
 	getInput,
 	getOverrideOption,
@@ -47,7 +48,7 @@ test("signed-out account screens", async ({ company, openApp, inbox, page: mailP
 		role: "technician",
 	});
 	const message = await inbox.waitForMessage(email);
-	await device.openLink(message.text.match(/layby:\S+/)[0]);
+	await device.openLink(await fetchAppLink(message));
 	await capture(page, "invitation-from-link");
 
 	await mailPage.setContent(message.html);

@@ -32,3 +32,9 @@ export async function fillInvitation(page, { displayName, email }) {
 export function getOverrideOption(page, moduleLabel, name) {
 	return page.getByRole("radiogroup", { name: moduleLabel }).getByRole("radio", { name });
 }
+
+/** Fetches the web page that an invitation e-mail links to, and returns its link into the app. */
+export async function fetchAppLink(message) {
+	const response = await fetch(message.text.match(/http\S+\/invitation\?\S+/)[0]);
+	return (await response.text()).match(/href="(layby:[^"]+)"/)[1].replaceAll("&amp;", "&");
+}
