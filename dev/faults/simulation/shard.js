@@ -33,7 +33,8 @@ const property = fc.asyncProperty(history, async (generatedHistory) => {
 
 function describeFailure(seed, { errorInstance, counterexample }) {
 	const steps = shouldShrink ? `\n${fc.stringify(counterexample[0])}` : "";
-	return `SEED=${seed}: ${errorInstance.stack}${steps}`;
+	const cause = errorInstance.cause ? `\nCaused by ${errorInstance.cause}` : "";
+	return `SEED=${seed}: ${errorInstance.stack}${cause}${steps}`;
 }
 
 async function runHistories() {
