@@ -31,7 +31,7 @@ func (s *Server) PullPlatformMissions(ctx context.Context, request PullPlatformM
 	if err != nil {
 		return nil, err
 	}
-	return pullResponse{Page: page}, nil
+	return pullResponse{Page: page, isCompressed: acceptsGzip(ctx)}, nil
 }
 
 // GetPlatformMission implements GET /platform/missions/{missionId}.

@@ -18,7 +18,7 @@ func (s *Server) PullMissions(ctx context.Context, request PullMissionsRequestOb
 	if err != nil {
 		return nil, err
 	}
-	return pullResponse{Page: page, User: &account.User, Company: &account.Company}, nil
+	return pullResponse{Page: page, User: &account.User, Company: &account.Company, isCompressed: acceptsGzip(ctx)}, nil
 }
 
 // getValue returns an optional parameter, or its zero value.
@@ -36,6 +36,8 @@ type pullResponse struct {
 	mission.Page
 	User    *company.User    `json:"user,omitempty"`
 	Company *company.Company `json:"company,omitempty"`
+
+	isCompressed bool
 }
 
 func (r pullResponse) VisitPullMissionsResponse(w http.ResponseWriter) error {
@@ -68,6 +70,10 @@ func (r pullResponse) write(w http.ResponseWriter) error {
 	}
 	body = append(append(body, "],"...), envelope[len("{"):]...)
 
+	if r.isCompressed {
+		body = compressBody(body)
+		w.Header().Set("Content-Encoding", "gzip")
+	}
 	w.Header().Set("Content-Type", "application/json")
 	_, err = w.Write(body)
 	return err

@@ -3,13 +3,11 @@ package httpapi
 import (
 	"fmt"
 	"log/slog"
-	"net/http"
 	"runtime/debug"
 	"strings"
 	"time"
 
 	"github.com/getkin/kin-openapi/routers"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"layby/api"
@@ -29,7 +27,6 @@ func NewRouter(server *Server, trustedProxies []string) (*gin.Engine, error) {
 	}
 	engine.Use(
 		server.recordRequest,
-		gzip.Gzip(gzip.BestSpeed, gzip.WithCustomShouldCompressFn(isCompressible)),
 		gin.CustomRecoveryWithWriter(nil, recoverPanic),
 		setResponseHeaders,
 		server.checkRequest(indexRoutes()),
@@ -81,12 +78,6 @@ func (s *Server) checkRequest(routes map[routeKey]*routers.Route) gin.HandlerFun
 			}
 		}
 	}
-}
-
-// isCompressible selects the pulls, the only JSON responses that are large.
-func isCompressible(c *gin.Context) bool {
-	isPull := c.Request.Method == http.MethodGet && (c.FullPath() == "/missions" || c.FullPath() == "/platform/missions")
-	return isPull && strings.Contains(c.GetHeader("Accept-Encoding"), "gzip")
 }
 
 func setResponseHeaders(c *gin.Context) {

@@ -71,6 +71,7 @@ const (
 )
 
 // queryPage reads the rows, the counter and the epoch in one statement, and so from one snapshot.
+// The limit is inside the window, so that the sort keeps one page and never spills to disk.
 func (s *Store) queryPage(ctx context.Context, scope Scope, position cursor, limit int) (Page, cursor, error) {
 	candidates := changedMissions
 	var cutoff *time.Time
@@ -84,13 +85,15 @@ func (s *Store) queryPage(ctx context.Context, scope Scope, position cursor, lim
 		LEFT JOIN (
 			SELECT id, change_sequence, record,
 				$2::uuid IS NULL OR $2 IN (assignee_id, offered_to_id) AS is_visible,
-				row_number() OVER by_sequence <= $4
+				row_number() OVER by_sequence <= $4::integer
 					AND sum(octet_length(record)) OVER by_sequence - octet_length(record) < $5 AS is_in_page
-			FROM `+candidates+` AS candidates
-			WHERE change_sequence > $3 AND ($2 IS NULL OR $2 = ANY (viewer_ids))
+			FROM (
+				SELECT * FROM `+candidates+` AS candidates
+				WHERE change_sequence > $3 AND ($2::uuid IS NULL OR $2 = ANY (viewer_ids))
+				ORDER BY change_sequence
+				LIMIT $4::integer + 1
+			) AS earliest
 			WINDOW by_sequence AS (ORDER BY change_sequence ROWS UNBOUNDED PRECEDING)
-			ORDER BY change_sequence
-			LIMIT $4 + 1
 		) AS page ON true
 		WHERE counter.company_id = $1
 		ORDER BY page.change_sequence`,
