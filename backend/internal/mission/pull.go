@@ -63,10 +63,11 @@ func (s *Store) Pull(ctx context.Context, scope Scope, since string, limit int) 
 	return page, err
 }
 
-// The two ways to select a page's rows. While a cutoff applies, OFFSET 0 keeps the planner on the
-// closed_at index; in sequence order it would read the company's whole history.
+// The two ways to select a page's rows; $6 is the cutoff or null. For the first page of a first pull,
+// OFFSET 0 keeps the planner on the closed_at index: in sequence order it would read the company's
+// whole history. Later pages continue in sequence order, so that no page reads the rows of another.
 const (
-	changedMissions = `(SELECT * FROM missions WHERE company_id = $1 AND $6::timestamptz IS NULL)`
+	changedMissions = `(SELECT * FROM missions WHERE company_id = $1 AND (closed_at >= $6) IS NOT FALSE)`
 	recentMissions  = `(SELECT * FROM missions WHERE company_id = $1 AND coalesce(closed_at, 'infinity') >= $6 OFFSET 0)`
 )
 
@@ -76,7 +77,10 @@ func (s *Store) queryPage(ctx context.Context, scope Scope, position cursor, lim
 	candidates := changedMissions
 	var cutoff *time.Time
 	if position.CutoffMillis != 0 {
-		candidates, cutoff = recentMissions, new(time.UnixMilli(position.CutoffMillis))
+		cutoff = new(time.UnixMilli(position.CutoffMillis))
+		if position.Sequence == 0 {
+			candidates = recentMissions
+		}
 	}
 	rows, _ := s.pool.Query(ctx, `
 		SELECT (SELECT epoch FROM database_epoch), counter.change_sequence, page.id, page.change_sequence,
