@@ -1,5 +1,5 @@
 import { createHash, createHmac, randomUUID } from "node:crypto";
-import { createApiClient, createPlatformClient } from "../../stack/apiClient.js";
+import { createJsonClient } from "../support/sendRequest.js";
 
 const MODULES = { payments: true, dispatch: true, sketches: true, paperForm: true };
 const ROLES = ["technician", "technician", "dispatcher"];
@@ -21,6 +21,16 @@ function signToken(claims, secret) {
 		.map((part) => Buffer.from(JSON.stringify(part)).toString("base64url"))
 		.join(".");
 	return `${content}.${createHmac("sha256", secret).update(content).digest("base64url")}`;
+}
+
+function createPlatform(sendJson) {
+	return {
+		listMissions: async () => (await sendJson("GET", "")).missions,
+		createMission: (input) => sendJson("POST", "", input),
+		updateMission: (id, patch) => sendJson("PATCH", `/${id}`, patch),
+		assignMission: (id, assigneeId) => sendJson("POST", `/${id}/assign`, { assigneeId }),
+		cancelMission: (id, reason) => sendJson("POST", `/${id}/cancel`, { reason }),
+	};
 }
 
 /**
@@ -52,7 +62,7 @@ export async function createCompany({ pool, server, environment }) {
 		platformKey,
 		technicians: users.slice(0, 2),
 		dispatcher: users[2],
-		platform: createPlatformClient(server.url, platformKey),
+		platform: createPlatform(createJsonClient(`${server.url}/platform/missions`, platformKey)),
 		/** Runs `sql` with the company's ID as `$1`. */
 		selectRows,
 		/** Returns the Session that a sign-in returns. */
@@ -61,7 +71,7 @@ export async function createCompany({ pool, server, environment }) {
 			const exp = Math.floor(Date.now() / 1000) + TOKEN_LIFETIME_SECONDS;
 			const claims = { sub: user.id, ver: rows[0].token_version, exp };
 			const token = signToken(claims, environment.JWT_SECRET);
-			return createApiClient(server.url, token).post("/auth/refresh", {});
+			return createJsonClient(server.url, token)("POST", "/auth/refresh", {});
 		},
 		revokeSessions: (user) => updateUser(user, "token_version = token_version + 1"),
 		toggleDispatchModule: (user) =>
