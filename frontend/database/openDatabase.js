@@ -9,6 +9,7 @@ export async function openDatabase(sqlite, name, migrations) {
 	const connection = await sqlite.open(name);
 	const runInOrder = createSerialQueue();
 	const commits = createEmitter();
+	let isClosing = false;
 
 	async function runTransaction(task) {
 		await connection.exec("BEGIN IMMEDIATE");
@@ -37,10 +38,17 @@ export async function openDatabase(sqlite, name, migrations) {
 		/** Runs `task(connection)` in one transaction, then notifies the subscribers. */
 		async write(task) {
 			const result = await runInOrder(() => runTransaction(task));
-			commits.emit();
+			// A subscriber's read would be queued behind the close.
+			if (!isClosing) {
+				commits.emit();
+			}
 			return result;
 		},
 		subscribe: commits.subscribe,
-		close: () => runInOrder(() => connection.close()),
+		/** Resolves to the result of `lastRead(connection)`, which no write can follow. */
+		close(lastRead = async () => {}) {
+			isClosing = true;
+			return runInOrder(() => lastRead(connection).finally(() => connection.close()));
+		},
 	};
 }

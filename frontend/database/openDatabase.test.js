@@ -39,3 +39,26 @@ test("runs only the new migrations on an existing database", async () => {
 
 	expect(await database.read((connection) => getEntry(connection, "count"))).toBe(2);
 });
+
+test("notifies no subscriber of a write that commits while closing", async () => {
+	const database = await openTestDatabase();
+	const listener = jest.fn();
+	database.subscribe(listener);
+
+	await Promise.all([
+		database.write((connection) => setEntry(connection, "count", 1)),
+		database.close(),
+	]);
+
+	expect(listener).not.toHaveBeenCalled();
+});
+
+test("refuses a write that would follow the last read", async () => {
+	const database = await openTestDatabase();
+
+	const lastValue = database.close((connection) => getEntry(connection, "count"));
+	const write = database.write((connection) => setEntry(connection, "count", 1));
+
+	await expect(write).rejects.toThrow("closed");
+	expect(await lastValue).toBeNull();
+});

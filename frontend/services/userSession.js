@@ -86,8 +86,7 @@ export async function openUserSession({ adapters, credentials, freshProfile, onE
 			unsubscribe();
 			requests.abort();
 			await Promise.all([services.stop(), lastRenewal]);
-			const { pendingCount, attentionCount } = await database.read(countQueue);
-			await database.close();
+			const { pendingCount, attentionCount } = await database.close(countQueue);
 			if (shouldDeleteSentData && pendingCount + attentionCount === 0) {
 				await adapters.files.remove(filePaths.userDirectory);
 				await adapters.sqlite.remove(databaseName);
