@@ -11,6 +11,8 @@ import { deleteUpload } from "../../database/uploads.js";
 import { isTemporaryError } from "../../domain/errors.js";
 import { getChangedFields, isEmptyPatch } from "../../domain/missionPatch.js";
 import { isMissionCreation } from "../../domain/missionView.js";
+import { isDispatcher } from "../../domain/modules.js";
+import { isIncomingTransfer } from "../../domain/status.js";
 import { saveAvailability } from "../profile.js";
 import { planRetry, recordFailure } from "./failures.js";
 
@@ -128,7 +130,7 @@ async function saveResponse(context, batch, response) {
 		}
 		return refreshMissions(connection, profile.get(), {
 			missionIds: batch.map(({ missionId }) => missionId).filter(Boolean),
-			serverRecords: response.missions,
+			serverRecords: response.missions.filter((mission) => isInPullScope(mission, profile.get())),
 		});
 	});
 
@@ -139,6 +141,18 @@ async function saveResponse(context, batch, response) {
 	for (const media of deletedMedia) {
 		await adapters.files.remove(filePaths.getMediaDirectory(media));
 	}
+}
+
+/**
+ * A push that the server answers while the user is briefly a dispatcher can return any mission. No
+ * pull with a technician's cursor would ever update or remove it.
+ */
+function isInPullScope(mission, { user, company }) {
+	return (
+		isDispatcher(company, user) ||
+		mission.assigneeId === user.id ||
+		isIncomingTransfer(mission, user.id)
+	);
 }
 
 function classifyResults(batch, { results, missions }) {

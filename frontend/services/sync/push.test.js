@@ -223,6 +223,14 @@ test("lists a lost edit of a mission that the user no longer sees", async () => 
 	expect(await phone.services.queue.count()).toEqual({ pendingCount: 0, attentionCount: 1 });
 });
 
+test("does not show another user's mission that a push returns to a technician", async () => {
+	const phone = await startPhone();
+
+	await phone.createMission({ assigneeId: "user-sam" });
+
+	expect(await phone.services.missions.list({ tab: "todo", limit: 10 })).toEqual([]);
+});
+
 test("sends a payment in its queue position, on its own route", async () => {
 	const phone = await startPhone();
 	await phone.setOnline(false);
