@@ -169,7 +169,7 @@ test("render failure", async ({ company, seedMission, openApp }) => {
 	await page.route(/\/missions\?/, async (route) => {
 		const response = await route.fetch();
 		const json = await response.json();
-		json.missions.forEach((mission) => (mission.vehicle = null));
+		json.missions.forEach((mission) => (mission.type = "unknown"));
 		await route.fulfill({ response, json });
 	});
 	await submitSignIn(page, company.technician);

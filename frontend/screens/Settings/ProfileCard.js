@@ -12,8 +12,8 @@ const AVAILABILITY_OPTIONS = Object.entries(AVAILABILITY_LABELS).map(([value, { 
 }));
 
 const AVAILABILITY_EFFECTS = {
-	available: "You’re open to new missions. Dispatch can see your position.",
-	busy: "Nobody can transfer a mission to you. Dispatch can see your position.",
+	available: "You’re open to new missions. With location on, dispatch sees your position.",
+	busy: "Nobody can transfer a mission to you. With location on, dispatch sees your position.",
 	off: "You get no alerts, and your position isn’t tracked.",
 };
 
