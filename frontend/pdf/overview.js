@@ -131,7 +131,7 @@ export function renderClosingNote(mission, { name, contact }, generatedAt) {
 	return html`<footer class="keep notice">
 		<div>
 			<span class="strong">Any questions?</span> Contact ${name}${channels && ` on ${channels}`} and
-			quote <span class="strong">${mission.reference}</span>.
+			quote <span class="strong unbroken">${mission.reference}</span>.
 		</div>
 		${renderLine(`Issued ${formatInstant(generatedAt)} with Layby.`, "small muted")}
 	</footer>`;

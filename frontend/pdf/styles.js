@@ -65,6 +65,9 @@ export function renderStyles(reference) {
 		.small {
 			font-size: 11.5px;
 		}
+		.unbroken {
+			display: inline-block;
+		}
 		.strong {
 			font-weight: 700;
 		}
