@@ -54,7 +54,7 @@ async function verifyUnderFaults(context, faultCount, injectFault) {
 		worlds.forEach(closeWorld);
 	}
 	formatCounters(counters)
-		.filter((line) => /^(histories|requests|records|e-mails):/.test(line))
+		.filter((line) => /^(histories|requests|records|e-mails|terminal results):/.test(line))
 		.forEach((line) => context.diagnostic(line));
 	assert.ok(counters.get("records: documents") > 0, "The load produced no document");
 }

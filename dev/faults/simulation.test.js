@@ -21,6 +21,8 @@ const REQUIRED_OUTCOMES = [
 	"final statuses: cancelled",
 	"transfers: accepted",
 	"payments: validated",
+	"payments: captured",
+	"records: drop-offs",
 	"late records: events",
 	"late records: media",
 	"rejections: mission.update superseded",

@@ -24,6 +24,7 @@ export function createTerminal(terminalId) {
 	const transactions = [];
 	const serviceIds = new Set();
 	let defaultOutcome = "hang";
+	let rejectedServiceIdCount = 0;
 
 	function findOpenTransaction() {
 		return transactions.find((transaction) => !transaction.paymentResponse);
@@ -87,6 +88,7 @@ export function createTerminal(terminalId) {
 			const message = body.SaleToPOIRequest;
 			const { ServiceID, MessageCategory } = message.MessageHeader;
 			if (!/^[A-Za-z0-9]{1,10}$/.test(ServiceID ?? "") || serviceIds.has(ServiceID)) {
+				rejectedServiceIdCount += 1;
 				reply.send(createRejection(body, "ServiceID is malformed or was already used"));
 				return;
 			}
@@ -132,6 +134,7 @@ export function createTerminal(terminalId) {
 				defaultOutcome,
 				isWaiting: Boolean(findOpenTransaction()),
 				chargeCount: payments.filter((payment) => payment.result === "Approved").length,
+				rejectedServiceIdCount,
 				payments,
 			};
 		},

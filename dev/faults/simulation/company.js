@@ -2,7 +2,7 @@ import { createHash, createHmac, randomUUID } from "node:crypto";
 import { createJsonClient } from "../support/sendRequest.js";
 
 const MODULES = { payments: true, dispatch: true, sketches: true, paperForm: true };
-const ROLES = ["technician", "technician", "dispatcher"];
+const ROLES = ["technician", "technician", "dispatcher", "admin"];
 const TOKEN_LIFETIME_SECONDS = 3600;
 
 const INSERT_COMPANY = `
@@ -12,9 +12,14 @@ const INSERT_COMPANY = `
 	), counter AS (
 		INSERT INTO company_counters (company_id) VALUES ($1)
 	)
-	INSERT INTO users (id, company_id, display_name, email, password_hash, role)
-	SELECT id, $1, name, email, '', role
+	INSERT INTO users (id, company_id, display_name, email, password_hash, role, card_terminal_id)
+	SELECT id, $1, name, email, '', role, id
 	FROM json_to_recordset($5) AS (id uuid, name text, email text, role text)`;
+
+const SELECT_DUE_JOB = `
+	SELECT FROM jobs
+	WHERE payload ->> 'companyId' = $1 AND starts_with(kind, $2) AND (attempts > 0 OR run_at <= now())
+	LIMIT 1`;
 
 function signToken(claims, secret) {
 	const content = [{ alg: "HS256", typ: "JWT" }, claims]
@@ -34,8 +39,9 @@ function createPlatform(sendJson) {
 }
 
 /**
- * Creates a company with two technicians and a dispatcher. It uses SQL and signed tokens, because
- * the `layby` subcommands and bcrypt would cost ten times as much as the rest of a history.
+ * Creates a company with two technicians, a dispatcher and an administrator. A user's ID is also the
+ * ID of their card terminal. It uses SQL and signed tokens, because the `layby` subcommands and
+ * bcrypt would cost ten times as much as the rest of a history.
  */
 export async function createCompany({ pool, server, environment }) {
 	const id = randomUUID();
@@ -62,6 +68,7 @@ export async function createCompany({ pool, server, environment }) {
 		platformKey,
 		technicians: users.slice(0, 2),
 		dispatcher: users[2],
+		administrator: users[3],
 		platform: createPlatform(createJsonClient(`${server.url}/platform/missions`, platformKey)),
 		/** Runs `sql` with the company's ID as `$1`. */
 		selectRows,
@@ -79,11 +86,10 @@ export async function createCompany({ pool, server, environment }) {
 				user,
 				`module_overrides = CASE module_overrides WHEN '{}' THEN '{"dispatch": false}' ELSE '{}' END::jsonb`,
 			),
-		/** Returns whether every job of the company has run, apart from future transfer deadlines. */
-		async hasRunDueJobs() {
-			const rows = await selectRows(`SELECT FROM jobs WHERE payload ->> 'companyId' = $1
-				AND (kind <> 'transfer.expire' OR run_at <= now()) LIMIT 1`);
-			return rows.length === 0;
+		/** Returns whether the jobs whose kind starts with `kindPrefix` have run, or await a deadline. */
+		async hasRunDueJobs(kindPrefix = "") {
+			const { rowCount } = await pool.query(SELECT_DUE_JOB, [id, kindPrefix]);
+			return rowCount === 0;
 		},
 	};
 }

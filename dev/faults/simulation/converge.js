@@ -53,7 +53,7 @@ async function drainQueues(world) {
 
 /** Ends the faults, and returns once no work is queued on any phone or on the server. */
 export async function converge(world) {
-	const { phones, company, activity } = world;
+	const { phones, company, terminals, activity } = world;
 	for (const { device, network, scheduleKill } of phones) {
 		scheduleKill(Infinity);
 		network.clearFaults();
@@ -70,6 +70,10 @@ export async function converge(world) {
 	for (const phone of phones) {
 		await phone.network.deliverDelayedRequests();
 	}
-	await waitUntil("the company's jobs have run", company.hasRunDueJobs, JOB_TIMEOUT_MS);
+	await waitUntil(
+		"the company's jobs have run",
+		() => terminals.advanceAttempts().then(() => company.hasRunDueJobs()),
+		JOB_TIMEOUT_MS,
+	);
 	await drainQueues(world);
 }

@@ -1,13 +1,12 @@
 import { findSignature, getRequiredSigners } from "../../../frontend/domain/media.js";
-import { isVoidable } from "../../../frontend/domain/payments.js";
 import { recordEdit } from "./fields.js";
 
-const SIGNATURE = {
+export const SIGNATURE = {
 	signerName: "Amelia Hart",
 	annotations: [{ tool: "pen", color: "#1B1916", size: 8, path: "M100 400L900 300" }],
 };
 
-function captureImage({ phone, ledger }, type) {
+export function captureImage({ phone, ledger }, type) {
 	return phone.captureImage(type, String(ledger.createUniqueNumber()));
 }
 
@@ -80,32 +79,6 @@ export const EVIDENCE_ACTIONS = {
 			const photo = pick(listPhotos(mission));
 			const write = { kind: "deletion", phone, missionId: mission.id, id: photo.id };
 			return ledger.recordWrite(write, () => services.media.remove(photo));
-		},
-	},
-	takeCash: {
-		weight: 3,
-		isOffered: canRecord,
-		run(context) {
-			const { ledger, phone, services, mission } = context;
-			const { bytes, ...image } = captureImage(context, "image/png");
-			const amountMinor = ledger.createUniqueNumber();
-			const terms = { amountMinor, currency: "GBP", method: "cash", reason: "Call-out" };
-			const signature = { ...image, ...SIGNATURE };
-			const write = { kind: "payment", phone, missionId: mission.id, amountMinor, bytes };
-			return ledger.recordWrite(write, async () => ({
-				id: await services.payments.validate(mission.id, terms, signature),
-			}));
-		},
-	},
-	voidPayment: {
-		weight: 3,
-		isOffered: (mission, permissions) => permissions.canRecord && mission.payments.some(isVoidable),
-		run({ ledger, phone, services, mission, pick }) {
-			const payment = pick(mission.payments.filter(isVoidable));
-			const write = { kind: "void", phone, missionId: mission.id, id: payment.id };
-			return ledger.recordWrite(write, async () => {
-				await services.payments.void(payment, "Wrong amount");
-			});
 		},
 	},
 };

@@ -1,4 +1,5 @@
 const STEP_FIELDS = { repair: "diagnosis", tow: "pickupOdometer", redelivery: "recipientName" };
+const STOP = { address: "A61 Harrogate Road", lat: 53.87, lng: -1.53 };
 
 /** Edits concentrate on a few fields, so that writers conflict. */
 export const DETAIL_PATHS = ["notes", "member.name"];
@@ -33,16 +34,18 @@ export function createEmail({ ledger, company }) {
 	return `person${ledger.createUniqueNumber()}@${company.domain}`;
 }
 
+export function createGarage(context) {
+	return { ...STOP, garageName: "Calder Motors", email: createEmail(context) };
+}
+
 export function createMissionInput(context) {
 	const type = context.pick(["repair", "repair", "tow", "redelivery"]);
-	const stop = { address: "A61 Harrogate Road", lat: 53.87, lng: -1.53 };
-	const garage = { ...stop, garageName: "Calder Motors", email: createEmail(context) };
 	return {
 		type,
 		member: { name: "Amelia Hart", phone: "07700 900412", email: createEmail(context) },
 		vehicle: { plate: "KX21 RPL", make: "VW", model: "Golf", vin: null },
-		pickup: stop,
-		destination: type === "repair" ? null : garage,
+		pickup: STOP,
+		destination: type === "repair" ? null : createGarage(context),
 		notes: "",
 	};
 }

@@ -1,9 +1,11 @@
 import * as fc from "fast-check";
 import { DEVICE_ACTIONS } from "./deviceActions.js";
 import { DISPATCH_ACTIONS } from "./dispatchActions.js";
+import { DROP_OFF_ACTIONS, GARAGE_ACTIONS } from "./dropOffActions.js";
 import { EVIDENCE_ACTIONS } from "./evidenceActions.js";
 import { MISSION_ACTIONS } from "./missionActions.js";
 import { NETWORK_FAULTS } from "./network.js";
+import { PAYMENT_ACTIONS, TERMINAL_ACTIONS } from "./paymentActions.js";
 import { PLATFORM_ACTIONS } from "./platformActions.js";
 
 export const PHONE_COUNT = 3;
@@ -12,8 +14,19 @@ export const PHONE_COUNT = 3;
  * What a signed-in user does. An action with `isOffered(mission, permissions, user)` runs on a
  * mission for which the screens offer it.
  */
-export const USER_ACTIONS = { ...MISSION_ACTIONS, ...EVIDENCE_ACTIONS, ...DISPATCH_ACTIONS };
-export const OTHER_ACTIONS = { ...DEVICE_ACTIONS, ...PLATFORM_ACTIONS };
+export const USER_ACTIONS = {
+	...MISSION_ACTIONS,
+	...EVIDENCE_ACTIONS,
+	...PAYMENT_ACTIONS,
+	...DROP_OFF_ACTIONS,
+	...DISPATCH_ACTIONS,
+};
+export const OTHER_ACTIONS = {
+	...DEVICE_ACTIONS,
+	...PLATFORM_ACTIONS,
+	...TERMINAL_ACTIONS,
+	...GARAGE_ACTIONS,
+};
 
 /** The first value is the one that a failing history shrinks to. */
 function chooseByWeight(entries) {
@@ -30,7 +43,7 @@ const faultList = fc.array(fc.constantFrom(null, null, null, ...Object.keys(NETW
 	maxLength: 3,
 });
 
-const choiceList = fc.array(fc.nat(59), { minLength: 3, maxLength: 3 });
+const choiceList = fc.array(fc.nat(59), { minLength: 5, maxLength: 5 });
 
 const step = fc.record(
 	{

@@ -1,11 +1,15 @@
 import { COMPLETE_TYPE_DATA } from "../../seed/samples.js";
 import { getUpload } from "../../../frontend/database/uploads.js";
 import { findUnconfirmedPickup } from "../../../frontend/domain/documents.js";
+import { canRecordDropOff } from "../../../frontend/domain/dropOff.js";
+import { canCreateTow } from "../../../frontend/domain/linkedTow.js";
 import { countMissingPhotos, getMissingSigners } from "../../../frontend/domain/media.js";
 import { getAllowedStatuses, getWorkStatus } from "../../../frontend/domain/status.js";
+import { recordDropOff } from "./dropOffActions.js";
 import { addPhoto, addSignature } from "./evidenceActions.js";
 import {
 	createEmail,
+	createGarage,
 	createMissionInput,
 	DETAIL_PATHS,
 	getStepPath,
@@ -110,8 +114,18 @@ export const MISSION_ACTIONS = {
 			}));
 		},
 	},
+	createTow: {
+		weight: 1,
+		isOffered: (mission, permissions, user) => canCreateTow(mission, user.id),
+		run(context) {
+			const { ledger, phone, services, mission } = context;
+			return ledger.recordWrite({ kind: "creation", phone }, async () => ({
+				missionId: await services.linkedTows.create(mission.id, createGarage(context)),
+			}));
+		},
+	},
 	moveForward: {
-		weight: 18,
+		weight: 24,
 		isOffered: (mission, permissions) => permissions.canMove,
 		async run(context) {
 			let { mission } = context;
@@ -122,6 +136,9 @@ export const MISSION_ACTIONS = {
 			) {
 				await moveForward({ ...context, mission });
 				mission = await context.services.missions.get(mission.id);
+				if (canRecordDropOff(mission) && context.pick([false, true, true])) {
+					return recordDropOff({ ...context, mission });
+				}
 			}
 		},
 	},

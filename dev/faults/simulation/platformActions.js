@@ -66,7 +66,11 @@ export const PLATFORM_ACTIONS = {
 					"UPDATE jobs SET run_at = now() WHERE kind = 'transfer.expire' AND payload ->> 'companyId' = $1",
 				);
 				if (!hasOutages) {
-					await waitUntil("the transfer expires", company.hasRunDueJobs, JOB_TIMEOUT_MS);
+					await waitUntil(
+						"the transfer expires",
+						() => company.hasRunDueJobs("transfer."),
+						JOB_TIMEOUT_MS,
+					);
 				}
 			},
 		),

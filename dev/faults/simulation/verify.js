@@ -1,14 +1,16 @@
 import { converge } from "./converge.js";
+import * as linkInvariants from "./linkInvariants.js";
+import * as paymentInvariants from "./paymentInvariants.js";
 import * as stateInvariants from "./stateInvariants.js";
 import * as writeInvariants from "./writeInvariants.js";
 
 const INVARIANTS = [
 	// The other checks of writes assume that each created mission exists.
 	...new Set([writeInvariants.checkCreations, ...Object.values({ ...writeInvariants })]),
-	...Object.values({ ...stateInvariants }),
+	...Object.values({ ...paymentInvariants, ...linkInvariants, ...stateInvariants }),
 ];
 
-async function readServerState({ stack, company }) {
+async function readServerState({ stack, company, terminals }) {
 	const missions = await company.platform.listMissions();
 	const [rows] = await company.selectRows(`SELECT
 		(SELECT json_agg(users) FROM users WHERE company_id = $1) AS users,
@@ -20,19 +22,26 @@ async function readServerState({ stack, company }) {
 	return {
 		...rows,
 		missions: new Map(missions.map((mission) => [mission.id, mission])),
+		terminalStates: await terminals.listStates(),
 		messages: stack.mailSink.listMessages(company.domain),
 	};
 }
 
-function countOutcomes({ counters, ledger, missions, messages }) {
+function countOutcomes({ counters, ledger, missions, messages, terminalStates }) {
 	for (const mission of missions.values()) {
 		counters.add(`final statuses: ${mission.status}`);
 		mission.transfers.forEach(({ state }) => counters.add(`transfers: ${state}`));
 		mission.payments.forEach(({ state }) => counters.add(`payments: ${state}`));
+		counters.add("records: drop-offs", Number(Boolean(mission.dropOff)));
+		counters.add("links: drop-offs signed", Number(Boolean(mission.dropOff?.signedAt)));
+		counters.add("records: linked tows", Number(Boolean(mission.repairMissionId)));
 		for (const name of ["events", "media", "documents", "payments"]) {
 			counters.add(`records: ${name}`, mission[name].length);
 			counters.add(`late records: ${name}`, mission[name].filter(({ isLate }) => isLate).length);
 		}
+	}
+	for (const { result } of terminalStates.flatMap(({ payments }) => payments)) {
+		counters.add(`terminal results: ${result}`);
 	}
 	for (const { operation, error } of ledger.listRejections()) {
 		const subject = operation ? `${operation.entity}.${operation.op}` : "upload";

@@ -7,6 +7,7 @@ import { OTHER_ACTIONS, PHONE_COUNT, USER_ACTIONS } from "./history.js";
 import { createLedger } from "./ledger.js";
 import { createPhone, listShownMissions } from "./phone.js";
 import { createPlatformMission } from "./platformActions.js";
+import { createTerminals } from "./terminals.js";
 
 /** Returns `pick(items)`, which selects with each of `choices` in turn. */
 function createPicker(choices) {
@@ -28,7 +29,8 @@ export async function createWorld(stack, history, { counters, hasOutages = false
 	const phones = [...company.technicians, thirdUser].map((user) =>
 		createPhone({ apiUrl, company, user, hasSocket: history.hasSockets, activity, counters }),
 	);
-	const world = { stack, company, phones, activity, counters, hasOutages, ledger: createLedger() };
+	const [ledger, terminals] = [createLedger(), createTerminals(stack, company, counters)];
+	const world = { stack, company, phones, terminals, activity, counters, hasOutages, ledger };
 	const context = { ...world, pick: createPicker(history.choices) };
 	await tolerateOutage(world, async () => {
 		await createPlatformMission(context, firstTechnician);

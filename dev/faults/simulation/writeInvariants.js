@@ -1,37 +1,13 @@
 import assert from "node:assert/strict";
-import { sendRequest } from "../support/sendRequest.js";
 import { getFieldValue } from "./fields.js";
-
-/** Returns the acknowledged writes of a kind, each with its `mission` as the server holds it. */
-function listAcknowledged({ ledger, missions }, writes) {
-	return writes
-		.filter((write) => write.isAcknowledged && !ledger.discardedMissionIds.has(write.missionId))
-		.map((write) => ({ ...write, mission: missions.get(write.missionId) }));
-}
-
-/** Keeps each phone's last write per key, since a later one may merge with or replace the others. */
-function keepLast({ phones }, writes, getKey) {
-	const entries = writes.map((write) => [`${phones.indexOf(write.phone)} ${getKey(write)}`, write]);
-	return [...new Map(entries).values()];
-}
-
-function findById(items, id) {
-	return items.find((item) => item.id === id);
-}
-
-function findRejection({ ledger }, op, entityId) {
-	return ledger
-		.listRejections()
-		.find(({ operation }) => operation?.op === op && operation.entityId === entityId);
-}
-
-/** Evidence may be refused only after the same user finished the mission on their other phone. */
-function checkEvidenceRefusal(state, { id, mission, phone }, label) {
-	const isFinishedByAuthor = mission.status === "finished" && mission.assigneeId === phone.user.id;
-	const hasSecondPhone = state.phones.filter(({ user }) => user === phone.user).length > 1;
-	assert.ok(findRejection(state, "create", id), `${label} ${id} is neither stored nor rejected`);
-	assert.ok(isFinishedByAuthor && hasSecondPhone, `${label} ${id} was refused as evidence`);
-}
+import {
+	checkEvidenceRefusal,
+	downloadFile,
+	findById,
+	findRejection,
+	keepLast,
+	listAcknowledged,
+} from "./writes.js";
 
 export function checkCreations(state) {
 	const writes = state.ledger.listWrites("creation");
@@ -84,11 +60,6 @@ export function checkEvents(state) {
 	}
 }
 
-async function downloadFile({ stack, company }, { remoteKey }) {
-	const headers = { Authorization: `Bearer ${company.platformKey}` };
-	return (await sendRequest({ url: `${stack.server.url}/files/${remoteKey}`, headers })).data;
-}
-
 export async function checkMedia(state) {
 	const { ledger } = state;
 	const [captures, deletions] = [ledger.listWrites("media"), ledger.listWrites("deletion")];
@@ -108,7 +79,7 @@ export async function checkMedia(state) {
 		assert.ok(isApplied || findRejection(state, "delete", id), `The deletion of ${id} is lost`);
 	}
 	for (const { id, media } of state.missions.values()) {
-		const writes = [...captures, ...ledger.listWrites("payment")];
+		const writes = ["media", "payment", "garageSignature"].flatMap(ledger.listWrites);
 		const captureCount = writes.filter(({ missionId }) => missionId === id).length;
 		assert.ok(media.length <= captureCount, `${captureCount} captures became ${media.length}`);
 		assert.ok(
@@ -116,27 +87,6 @@ export async function checkMedia(state) {
 			"A media record has no file",
 		);
 	}
-}
-
-export async function checkPayments(state) {
-	const { ledger } = state;
-	for (const write of listAcknowledged(state, ledger.listWrites("payment"))) {
-		const payment = findById(write.mission.payments, write.id);
-		if (!payment) {
-			checkEvidenceRefusal(state, write, "Payment");
-			continue;
-		}
-		assert.equal(payment.amountMinor, write.amountMinor, "A payment has another amount");
-		const signature = findById(write.mission.media, payment.memberSignatureId);
-		assert.deepEqual(await downloadFile(state, signature), write.bytes, "A file has other bytes");
-	}
-	for (const { mission, id } of listAcknowledged(state, ledger.listWrites("void"))) {
-		const isVoided = findById(mission.payments, id)?.state === "voided";
-		assert.ok(isVoided || findRejection(state, "update", id), `The void of payment ${id} is lost`);
-	}
-	const payments = [...state.missions.values()].flatMap((mission) => mission.payments);
-	const amounts = payments.map(({ amountMinor }) => amountMinor);
-	assert.equal(new Set(amounts).size, amounts.length, "A payment is stored twice");
 }
 
 export function checkSends(state) {

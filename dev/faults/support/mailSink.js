@@ -2,6 +2,8 @@ import { createServer } from "node:net";
 import { listenOnLoopback } from "../../servers/listen.js";
 
 const END_OF_DATA = "\r\n.\r\n";
+const SOFT_LINE_BREAK = "=\r\n";
+const LINK_PATH_PATTERN = /\/(sign|track)\/[A-Z2-7]{26}/;
 
 function serveSession(socket, storeMessage) {
 	let input = "";
@@ -15,6 +17,7 @@ function serveSession(socket, storeMessage) {
 				recipient,
 				messageId: text.match(/^Message-ID: (.+)$/im)[1],
 				hasPdf: text.includes("application/pdf"),
+				linkPath: text.replaceAll(SOFT_LINE_BREAK, "").match(LINK_PATH_PATTERN)?.[0],
 			});
 			return "250 Accepted";
 		}
@@ -37,8 +40,9 @@ function serveSession(socket, storeMessage) {
 }
 
 /**
- * Starts an SMTP server that keeps `{recipient, messageId, hasPdf}` of each message. The development
- * inbox delays each greeting by 100 ms and parses each body, which is too slow for 30,000 messages.
+ * Starts an SMTP server that keeps `{recipient, messageId, hasPdf, linkPath}` of each message. The
+ * development inbox delays each greeting by 100 ms and parses each body, which is too slow for 30,000
+ * messages.
  */
 export async function startMailSink() {
 	const messagesByDomain = new Map();

@@ -34,7 +34,7 @@ export function createJsonClient(apiUrl, token) {
 	return async function sendJson(method, path, body) {
 		const message = { url: apiUrl + path, method, headers, body: JSON.stringify(body) };
 		const { status, data } = await sendRequest(message);
-		const content = JSON.parse(data);
+		const content = status === 204 ? null : JSON.parse(data);
 		if (status >= 400) {
 			const error = new Error(`${method} ${path} returned ${status}: ${data}`);
 			throw Object.assign(error, { status, code: content.code });
