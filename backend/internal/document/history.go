@@ -10,14 +10,16 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 
+	"layby/internal/company"
 	"layby/internal/mission"
 	"layby/internal/problem"
 )
 
 const maxSendsPerHour = 120
 
-// findReplay returns the document of an earlier send with the request's sendId.
-func (s *Sender) findReplay(ctx context.Context, owner *mission.Mission, request Request) (*mission.Document, bool, error) {
+// findReplay returns the document of an earlier send with the request's sendId. A former holder does
+// not learn the addresses of later sends from it.
+func (s *Sender) findReplay(ctx context.Context, account *company.Account, owner *mission.Mission, request Request) (*mission.Document, bool, error) {
 	var missionID, documentID uuid.UUID
 	err := s.pool.QueryRow(ctx, `SELECT mission_id, document_id FROM document_sends WHERE company_id = $1 AND id = $2`,
 		owner.CompanyID, request.SendID).Scan(&missionID, &documentID)
@@ -35,7 +37,11 @@ func (s *Sender) findReplay(ctx context.Context, owner *mission.Mission, request
 	if err != nil {
 		return nil, false, err
 	}
-	return current.FindDocument(documentID), true, nil
+	document := current.FindDocument(documentID)
+	if *document.SendID != request.SendID && !current.IsVisibleTo(account) {
+		document.Recipients, document.Deliveries = []string{}, []mission.Delivery{}
+	}
+	return document, true, nil
 }
 
 // checkQuota refuses before the file is stored. queueSendRecord is the check that holds under concurrency.

@@ -56,7 +56,7 @@ func (s *Sender) Send(ctx context.Context, account *company.Account, request Req
 	if err := checkAccess(owner, account); err != nil {
 		return nil, err
 	}
-	if replayed, isReplay, err := s.findReplay(ctx, owner, request); err != nil || isReplay {
+	if replayed, isReplay, err := s.findReplay(ctx, account, owner, request); err != nil || isReplay {
 		return replayed, err
 	}
 	if err := s.checkQuota(ctx, account.User.ID); err != nil {
@@ -70,7 +70,7 @@ func (s *Sender) Send(ctx context.Context, account *company.Account, request Req
 	var document *mission.Document
 	_, err = s.missions.Update(ctx, owner.CompanyID, owner.ID, func(change *mission.Change) (err error) {
 		var isReplay bool
-		if document, isReplay, err = s.findReplay(ctx, change.Mission, request); err != nil || isReplay {
+		if document, isReplay, err = s.findReplay(ctx, account, change.Mission, request); err != nil || isReplay {
 			return err
 		}
 		if document, err = resolveDocument(change, account, request); err != nil {

@@ -7,7 +7,6 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
-	"slices"
 	"strings"
 	"time"
 
@@ -70,6 +69,8 @@ type Grant struct {
 	Mission *mission.Mission
 	// Recipient is empty for a link that was shared from a phone.
 	Recipient string
+	// HidesDocuments is true once the user who shared the link has lost access to the mission.
+	HidesDocuments bool
 }
 
 // Store keeps the hashes of the links.
@@ -93,12 +94,16 @@ func hashToken(token string) []byte {
 	return hash[:]
 }
 
-// Issue stores a link with a new token.
+// Issue stores a link with a new token, for an e-mail to recipient.
 func (s *Store) Issue(ctx context.Context, m *mission.Mission, purpose Purpose, recipient string) (Issued, error) {
+	return s.insertLink(ctx, m, purpose, recipient, uuid.NullUUID{})
+}
+
+func (s *Store) insertLink(ctx context.Context, m *mission.Mission, purpose Purpose, recipient string, issuerID uuid.NullUUID) (Issued, error) {
 	token, expiresAt := rand.Text(), s.now().Add(Lifetime)
 	_, err := s.pool.Exec(ctx,
-		`INSERT INTO links (token_hash, company_id, mission_id, purpose, recipient, expires_at) VALUES ($1, $2, $3, $4, $5, $6)`,
-		hashToken(token), m.CompanyID, m.ID, purpose, recipient, expiresAt)
+		`INSERT INTO links (token_hash, company_id, mission_id, purpose, recipient, issuer_id, expires_at) VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+		hashToken(token), m.CompanyID, m.ID, purpose, recipient, issuerID, expiresAt)
 	if err != nil {
 		return Issued{}, fmt.Errorf("store %s link: %w", purpose, err)
 	}
@@ -119,17 +124,18 @@ func (s *Store) Share(ctx context.Context, account *company.Account, missionID u
 	if err := s.limiter.Consume(ctx, auth.Attempt{Purpose: "link share " + account.User.ID.String()}, MaxShareCount); err != nil {
 		return Issued{}, err
 	}
-	return s.Issue(ctx, m, Tracking, "")
+	return s.insertLink(ctx, m, Tracking, "", uuid.NullUUID{UUID: account.User.ID, Valid: true})
 }
 
 // Resolve returns the grant of a token, or ErrNotFound. Unknown tokens count against clientIP and
 // never against a valid link, so guesses from a shared address lock nobody out of their page.
 func (s *Store) Resolve(ctx context.Context, purpose Purpose, token, clientIP string) (grant Grant, err error) {
 	var companyID, missionID uuid.UUID
+	var issuerID uuid.NullUUID
 	tokenHash := hashToken(token)
 	err = s.pool.QueryRow(ctx,
-		`SELECT company_id, mission_id, recipient FROM links WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3`,
-		tokenHash, purpose, s.now()).Scan(&companyID, &missionID, &grant.Recipient)
+		`SELECT company_id, mission_id, recipient, issuer_id FROM links WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3`,
+		tokenHash, purpose, s.now()).Scan(&companyID, &missionID, &grant.Recipient, &issuerID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		if err := s.limiter.Consume(ctx, auth.Attempt{Purpose: "unknown link", ClientIP: clientIP}, MaxUnknownTokenCount); err != nil {
 			return Grant{}, err
@@ -152,25 +158,14 @@ func (s *Store) Resolve(ctx context.Context, purpose Purpose, token, clientIP st
 	if grant.isWithdrawn(purpose) {
 		return Grant{}, ErrNotFound
 	}
-	return grant, nil
-}
-
-// isWithdrawn covers a signing link with nothing left to sign, and any link that was e-mailed to an
-// address that the technician has since corrected.
-func (g Grant) isWithdrawn(purpose Purpose) bool {
-	if purpose == Signing {
-		return !g.Mission.IsAwaitingSignatureFrom(g.Recipient)
+	if issuerID.Valid {
+		issuer, err := s.companies.GetAccount(ctx, issuerID.UUID)
+		if err != nil {
+			return Grant{}, err
+		}
+		grant.HidesDocuments = !issuer.User.IsActive || !grant.Mission.IsVisibleTo(issuer)
 	}
-	return g.Recipient != "" && slices.ContainsFunc(g.Mission.Documents, func(document mission.Document) bool {
-		// Recipients always holds the platform's address, and a send to it alone corrects nothing.
-		return document.Kind == mission.DocumentPickup && len(document.Recipients) > 1 && !slices.Contains(document.Recipients, g.Recipient)
-	})
-}
-
-// QueueRevocation deletes a mission's links of one purpose in the change's transaction.
-func QueueRevocation(change *mission.Change, purpose Purpose) {
-	change.Queue(`DELETE FROM links WHERE company_id = $1 AND mission_id = $2 AND purpose = $3`,
-		change.Mission.CompanyID, change.Mission.ID, purpose)
+	return grant, nil
 }
 
 // DeleteExpired removes the links whose lifetime has ended.

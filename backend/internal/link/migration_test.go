@@ -12,22 +12,25 @@ import (
 	"layby/internal/apitest"
 )
 
-// storeEarlierMission undoes the links migration, stores the record of a delivered tow as the server
+func readFile(t *testing.T, path string) string {
+	t.Helper()
+	content, err := os.ReadFile(path)
+	require.NoError(t, err)
+	return string(content)
+}
+
+// storeEarlierMission undoes the links migrations, stores the record of a delivered tow as the server
 // wrote it at that schema version, and migrates again. It returns the record.
 func (f fixture) storeEarlierMission(t *testing.T) string {
 	t.Helper()
-	readFile := func(path string) string {
-		content, err := os.ReadFile(path)
-		require.NoError(t, err)
-		return string(content)
-	}
 	record := strings.NewReplacer(
 		"COMPANY_ID", f.technician.CompanyID.String(), "USER_ID", f.technician.ID.String(), "MISSION_ID", f.missionID.String(),
-	).Replace(readFile("testdata/mission_without_drop_off.json"))
+	).Replace(readFile(t, "testdata/mission_without_drop_off.json"))
 
-	f.Execute(readFile("../../migrations/000011_links.down.sql"))
+	f.Execute(readFile(t, "../../migrations/000011_links.down.sql"))
 	f.Execute(`UPDATE missions SET status = 'delivered', record = $1`, record)
-	f.Execute(readFile("../../migrations/000011_links.up.sql"))
+	f.Execute(readFile(t, "../../migrations/000011_links.up.sql"))
+	f.Execute(readFile(t, "../../migrations/000012_link_issuers.up.sql"))
 	return record
 }
 
@@ -48,4 +51,15 @@ func TestEarlierMissionTakesLinks(t *testing.T) {
 
 	f.browser.Get(f.shareLink()).RequireStatus(http.StatusOK)
 	f.browser.Post(f.ReceiveLink(apitest.GarageEmail), apitest.NewSignature()).RequireStatus(http.StatusNoContent)
+}
+
+func TestLinkStoredWithoutIssuerOpensItsDocuments(t *testing.T) {
+	f := newFixture(t)
+	f.sendPickupRecord(apitest.MemberEmail)
+	linkPath := f.shareLink()
+
+	f.Execute(readFile(t, "../../migrations/000012_link_issuers.down.sql"))
+	f.Execute(readFile(t, "../../migrations/000012_link_issuers.up.sql"))
+
+	f.browser.Get(linkPath + pickupPath).RequireStatus(http.StatusOK)
 }

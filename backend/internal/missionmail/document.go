@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"layby/internal/link"
 	"layby/internal/mail"
 	"layby/internal/mission"
 	"layby/internal/worker"
@@ -49,6 +50,7 @@ func (m *Mailer) QueueDocument(change *mission.Change, document *mission.Documen
 		}))
 	}
 	document.SendState, document.SentAt = mission.SendQueued, nil
+	link.QueueAddressCorrection(change, document)
 }
 
 func (m *Mailer) sendDocument(ctx context.Context, attempt worker.Attempt) error {
@@ -71,7 +73,9 @@ func (m *Mailer) sendDocument(ctx context.Context, attempt worker.Attempt) error
 	message.Content.Paragraphs = []string{texts.summary}
 	if payload.Recipient != about.company.PlatformEmail {
 		message.Content.Note = "Please keep this document, and quote the reference if you contact " + about.company.Name + "."
-		if document.Kind == mission.DocumentPickup && !document.IsLate {
+		// A deferred e-mail may go to an address that has since been corrected.
+		isCurrentRecipient := slices.Contains(document.Recipients, payload.Recipient)
+		if document.Kind == mission.DocumentPickup && !document.IsLate && isCurrentRecipient {
 			if err := m.addTrackingLink(ctx, about, &message); err != nil {
 				return err
 			}

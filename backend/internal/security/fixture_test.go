@@ -42,6 +42,9 @@ var (
 	outsiders      = []actor{anonymous, deactivatedAdmin, foreignAdmin, foreignPlatform}
 )
 
+// privateMemberName is entered after the former assignee has left, and is on no other mission.
+const privateMemberName = "Imogen Thackray"
+
 // fixture is a company with an on-site tow mission that has changed hands once and is on offer again.
 type fixture struct {
 	t       *testing.T
@@ -76,6 +79,7 @@ func newFixture(t *testing.T, server *apitest.Server) *fixture {
 	holder := f.users[assignee]
 	missionID := f.users[formerAssignee].CreateMission(mission.TypeTow)
 	holder.Post(f.users[formerAssignee].OfferMission(missionID, holder)+"/accept", nil).RequireStatus(http.StatusNoContent)
+	holder.Apply(apitest.NewUpdate(missionID, 10, apitest.Object{"member": apitest.Object{"name": privateMemberName}}))
 	f.mission = holder.MoveTo(missionID, mission.StatusOnSite)
 	f.photoID = holder.AddMedia(missionID, mission.MediaPhoto, "front")
 	f.transferPath = holder.OfferMission(missionID, f.users[transferTarget])

@@ -105,6 +105,7 @@ func assertNoDisclosure(t *testing.T, f *fixture, caller actor, body string) {
 	t.Helper()
 	if !slices.Contains(missionReaders, caller) {
 		assert.NotContains(t, body, f.mission.Reference, "%s read the mission", caller)
+		assert.NotContains(t, body, privateMemberName, "%s read the member", caller)
 	}
 	if slices.Contains(outsiders, caller) {
 		assert.NotContains(t, body, f.tenant.ID.String(), "%s read the company", caller)

@@ -79,6 +79,14 @@ var syncRules = map[string]rule{
 	}),
 	"dropOff create": dropOffCreationRule,
 	"dropOff resend": dropOffResendRule,
+	"payment void": {
+		prepare: func(f *fixture) {
+			f.recordCardPayment()
+			f.payment["state"], f.payment["voidReason"] = "voided", "Wrong amount"
+		},
+		send:     func(f *fixture, caller actor) *apitest.Response { return f.postPayment(f.clients[caller]) },
+		expected: workingAssigneeOnly,
+	},
 	"user update": newSyncRule(outcomes{
 		allowed:           {assignee},
 		problem.Forbidden: excludeActors(activeUsers, assignee),
@@ -113,6 +121,19 @@ var fileRules = map[string]rule{
 	"document": newFileRule((*fixture).uploadFiles, missionReaders, func(m *mission.Mission) *string {
 		return m.Documents[0].RemoteKey
 	}),
+	"signature": newFileRule(func(f *fixture) {
+		signatureID := f.users[assignee].AddMedia(f.mission.ID, mission.MediaSignature, mission.CategoryPayment)
+		f.clients[assignee].UploadMedia(signatureID, apitest.CreateJPEG(64)).RequireStatus(http.StatusOK)
+		f.mission = f.tenant.GetMission(f.mission.ID)
+	}, missionReaders, func(m *mission.Mission) *string { return m.Media[1].RemoteKey }),
+	"report": newFileRule(func(f *fixture) {
+		f.declineTransfer()
+		parts := f.getPickupRecordParts(uuid.New())
+		parts.Set("kind", "report")
+		parts.Set("documentId", f.users[assignee].MoveTo(f.mission.ID, mission.StatusFinished).Documents[1].ID.String())
+		f.clients[assignee].Upload("/documents", parts, apitest.CreatePDF("report")).RequireStatus(http.StatusOK)
+		f.mission = f.tenant.GetMission(f.mission.ID)
+	}, excludeActors(missionReaders, transferTarget), func(m *mission.Mission) *string { return m.Documents[1].RemoteKey }),
 	"photo after a declined transfer": newFileRule(func(f *fixture) {
 		f.uploadFiles()
 		f.declineTransfer()

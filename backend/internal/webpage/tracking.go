@@ -85,7 +85,7 @@ func RenderTracking(grant link.Grant, token string, travelTime *time.Duration, n
 func ListMemberDocuments(grant link.Grant) []mission.Document {
 	return slices.DeleteFunc(slices.Clone(grant.Mission.Documents), func(document mission.Document) bool {
 		isWithheld := document.Kind == mission.DocumentReport && grant.Recipient != "" && !slices.Contains(document.Recipients, grant.Recipient)
-		return document.IsLate || document.RemoteKey == nil || isWithheld
+		return grant.HidesDocuments || document.IsLate || document.RemoteKey == nil || isWithheld
 	})
 }
 

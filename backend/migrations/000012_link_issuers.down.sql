@@ -1,0 +1,1 @@
+ALTER TABLE links DROP COLUMN issuer_id;
