@@ -12,7 +12,7 @@ test("mission detail, from assignment to arrival", async ({
 		status: "assigned",
 		notes: "On the hard shoulder. Dog on board.",
 	});
-	const { page } = await openApp(company.technician);
+	const { page, device } = await openApp(company.technician);
 	await openMission(page, mission, "To do");
 	await expect(page.getByText(/arrive \d/)).toBeVisible();
 	await capture(page, "detail-assigned");
@@ -43,6 +43,14 @@ test("mission detail, from assignment to arrival", async ({
 
 	await card.getByRole("button", { name: "Resend" }).click();
 	await capture(page, "resend-sheet");
+
+	await device.setOnline(false);
+	await getButton(page, "Send again").click();
+	await expect(getSheet(page, "Resend")).toBeHidden();
+	await card.getByRole("button", { name: "Resend" }).click();
+	await expect(page.getByText("It hasn’t left your phone yet")).toBeVisible();
+	await expect(page.getByText("Queued to be sent again")).toBeHidden();
+	await capture(page, "resend-sheet-queued");
 });
 
 test("mission detail, finishing", async ({ company, seedMission, openApp }) => {

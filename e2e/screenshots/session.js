@@ -1,5 +1,6 @@
 import { getSyncBanner, openSettings, revokeTokens } from "../support/dashboard.js";
-import { capture, expect, getButton, signIn, test } from "../support/fixtures.js";
+import { capture, expect, getButton, goBack, signIn, test } from "../support/fixtures.js";
+import { fillMissionForm, openNewMission } from "../support/forms.js";
 import { submitSignIn } from "../support/phone.js";
 
 test("sign-in", async ({ company, database, openApp }) => {
@@ -40,4 +41,15 @@ test("settings", async ({ company, openApp }) => {
 	await getButton(page, "Sign out").first().click();
 	await expect(page.getByText("1 item hasn’t been sent")).toBeVisible();
 	await capture(page, "settings-sign-out-unsent");
+});
+
+test("sign-out with a draft", async ({ company, openApp }) => {
+	const { page } = await openApp(company.technician);
+	await openNewMission(page);
+	await fillMissionForm(page, { memberName: "Amelia Hart" });
+	await goBack(page);
+	await openSettings(page);
+	await getButton(page, "Sign out").click();
+	await expect(page.getByText("You have an unfinished draft")).toBeVisible();
+	await capture(page, "settings-sign-out-draft");
 });

@@ -41,6 +41,8 @@ export const notifications = {
 		});
 	},
 
+	dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
 	subscribe(listener) {
 		function handleResponse(response) {
 			const missionId = response?.notification.request.content.data?.missionId;

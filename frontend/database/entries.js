@@ -13,6 +13,13 @@ export function setEntry(connection, key, value) {
 	]);
 }
 
+export async function hasEntryWithPrefix(connection, prefix) {
+	const rows = await connection.all("SELECT 1 FROM entries WHERE key LIKE ? || '%' LIMIT 1", [
+		prefix,
+	]);
+	return rows.length > 0;
+}
+
 export function deleteEntry(connection, key) {
 	return connection.run("DELETE FROM entries WHERE key = ?", [key]);
 }

@@ -11,7 +11,6 @@ import {
 	requiredEmailSchema,
 	toDialString,
 } from "./input.js";
-import { LIMITS } from "./limits.js";
 
 function getMessage(schema, text) {
 	return schema.safeParse(text).error?.issues[0].message;
@@ -101,8 +100,17 @@ describe("text", () => {
 		expect(getMessage(nameSchema, " \u200b\u0000")).toBe("Enter a name.");
 	});
 
-	test("names the limit of an oversized line", () => {
-		expect(getMessage(nameSchema, "a".repeat(LIMITS.lineLength + 1))).toContain("300");
+	describe.each([
+		{ kind: "line", schema: nameSchema, limit: 300 },
+		{ kind: "paragraph", schema: paragraphSchema, limit: 5000 },
+	])("a $kind", ({ schema, limit }) => {
+		test("is accepted at its limit", () => {
+			expect(schema.parse("a".repeat(limit))).toHaveLength(limit);
+		});
+
+		test("is refused past its limit, which the message names", () => {
+			expect(getMessage(schema, "a".repeat(limit + 1))).toContain(limit.toLocaleString());
+		});
 	});
 
 	test("keeps the line breaks of a paragraph", () => {

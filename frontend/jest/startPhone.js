@@ -55,6 +55,14 @@ export async function startPhone(options) {
 			device.setOnline(isOnline);
 			await phone.settle();
 		},
+		/** Makes the next PDF never finish printing, and resolves once it has started. */
+		stallPrinting: () =>
+			new Promise((resolve) => {
+				jest.spyOn(phone.app.adapters.printing, "createPdf").mockImplementationOnce(() => {
+					resolve();
+					return new Promise(() => {});
+				});
+			}),
 		async createMission(changes) {
 			const id = await phone.services.missions.create({ ...MISSION_INPUT, ...changes });
 			await phone.settle();

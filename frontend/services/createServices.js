@@ -1,6 +1,6 @@
 import { createAccountAccessService } from "./accounts.js";
 import { createApiClient } from "./apiClient.js";
-import { stopTrackingWhenSignedOut } from "./duty.js";
+import { dismissNotificationsWhenSignedOut, stopTrackingWhenSignedOut } from "./duty.js";
 import { createPreferences } from "./preferences.js";
 import { createSession } from "./session.js";
 
@@ -9,6 +9,7 @@ export function createServices(adapters) {
 	const api = createApiClient({ adapters });
 	const session = createSession({ adapters, api });
 	stopTrackingWhenSignedOut(session, adapters);
+	dismissNotificationsWhenSignedOut(session, adapters);
 	session.restore();
 	const accountAccess = createAccountAccessService({ adapters, api, session });
 	return { adapters, api, session, accountAccess, preferences: createPreferences(adapters) };

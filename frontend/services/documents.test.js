@@ -100,12 +100,7 @@ test("retries a failed PDF build", async () => {
 test("retries a PDF build that never answers", async () => {
 	const phone = await startPhone();
 	const id = await phone.createMission();
-	const printingStarted = new Promise((resolve) => {
-		jest.spyOn(phone.app.adapters.printing, "createPdf").mockImplementationOnce(() => {
-			resolve();
-			return new Promise(() => {});
-		});
-	});
+	const printingStarted = phone.stallPrinting();
 	await phone.services.steps.arrive(id);
 	phone.services.sync.requestBuilds();
 	await printingStarted;
@@ -116,6 +111,55 @@ test("retries a PDF build that never answers", async () => {
 	await phone.settle();
 
 	expect((await phone.getMission(id)).documents[0].upload.isBuilt).toBe(true);
+});
+
+describe("a photo that cannot be decoded", () => {
+	const decodeError = Object.assign(new Error("decode failed"), { code: "unsupported_file_type" });
+
+	async function startWithPhoto() {
+		const phone = await startPhone();
+		const id = await phone.createMission();
+		await phone.addPhoto(id);
+		return { phone, id, resize: jest.spyOn(phone.app.adapters.images, "resize") };
+	}
+
+	async function arriveAndRetry(phone, id) {
+		await phone.services.steps.arrive(id);
+		for (let retryCount = 0; retryCount < 6; retryCount += 1) {
+			await phone.settle();
+			await phone.services.sync.syncNow();
+		}
+	}
+
+	test("is embedded when a later build can decode it", async () => {
+		const { phone, id, resize } = await startWithPhoto();
+		resize.mockRejectedValueOnce(decodeError);
+
+		await arriveAndRetry(phone, id);
+
+		expect(phone.device.printedHtml).toEqual([expect.stringContaining("data:image/jpeg")]);
+	});
+
+	test("does not block the PDF for good", async () => {
+		const { phone, id, resize } = await startWithPhoto();
+		resize.mockRejectedValue(decodeError);
+
+		await arriveAndRetry(phone, id);
+
+		expect((await phone.getMission(id)).documents[0].upload.isBuilt).toBe(true);
+	});
+});
+
+test("reports an unexpected failure of a PDF build", async () => {
+	const phone = await startPhone();
+	const id = await phone.createMission();
+	const expected = new TypeError("web view is gone");
+	jest.spyOn(phone.app.adapters.printing, "createPdf").mockRejectedValueOnce(expected);
+
+	await phone.services.steps.arrive(id);
+	await phone.settle();
+
+	expect(phone.device.crashReports).toEqual([expected]);
 });
 
 test("finishes a PDF build that a kill interrupted", async () => {

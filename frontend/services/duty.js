@@ -91,3 +91,12 @@ export function stopTrackingWhenSignedOut(session, { location, crashReporter }) 
 		}
 	});
 }
+
+/** A notification names a member's address, which the phone's next user must not see. */
+export function dismissNotificationsWhenSignedOut(session, { notifications, crashReporter }) {
+	session.subscribe(({ status }) => {
+		if (status === "signedOut") {
+			notifications.dismissAll().catch(crashReporter.captureError);
+		}
+	});
+}

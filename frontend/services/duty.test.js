@@ -101,6 +101,13 @@ describe("notifications", () => {
 		]);
 	});
 
+	test("are dismissed on sign-out", async () => {
+		const phone = await startPhone();
+		await receiveMission(phone, NEW_MISSION);
+		await phone.app.session.signOut();
+		expect(phone.device.notifications).toEqual([]);
+	});
+
 	test("stays silent off duty", async () => {
 		const phone = await startPhone();
 		await setAvailability(phone, "off");

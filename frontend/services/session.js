@@ -30,6 +30,9 @@ export function createSession({ adapters, api }) {
 			}
 			userSession = null;
 			state.set({ status: "signedOut", hasExpired });
+			// Closing waits for a PDF build, and a kill meanwhile must not leave the user signed in.
+			await tokenStorage.clear().catch(crashReporter.captureError);
+			// A renewal that was in flight may have stored a token since.
 			await endedSession
 				.close({ shouldDeleteSentData: !hasExpired })
 				.finally(() => tokenStorage.clear());

@@ -73,6 +73,32 @@ test("deletes the local data on a sign-out with nothing unsent", async () => {
 	expect(phone.device.listDatabases()).toEqual(["device.db"]);
 });
 
+test("keeps a draft across a sign-out", async () => {
+	const phone = await startPhone();
+	const id = await phone.createMission();
+	const expected = { amount: "45", method: "cash", reason: "Fuel" };
+	await phone.services.payments.saveDraft(id, expected);
+
+	await phone.app.session.signOut();
+	await phone.signIn("alex");
+
+	expect(await phone.services.payments.getDraft(id)).toEqual(expected);
+});
+
+test("stays signed out after a kill while the sign-out waits for a PDF", async () => {
+	const phone = await startPhone();
+	const id = await phone.createMission();
+	const printingStarted = phone.stallPrinting();
+	await phone.services.steps.arrive(id);
+	await printingStarted;
+	phone.app.session.signOut();
+	await new Promise(setImmediate);
+
+	await phone.restart();
+
+	expect(phone.app.session.get().status).toBe("signedOut");
+});
+
 test("renews a token that is more than a day old", async () => {
 	const phone = await startPhone();
 	const { sync } = phone.services;

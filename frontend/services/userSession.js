@@ -4,6 +4,7 @@ import { countQueue } from "../database/queue.js";
 import { DAY_MS } from "../utils/time.js";
 import { createApiClient } from "./apiClient.js";
 import { createUserServices } from "./createUserServices.js";
+import { hasDrafts } from "./drafts.js";
 import { createFilePaths } from "./filePaths.js";
 import { openProfile, saveProfile } from "./profile.js";
 
@@ -12,6 +13,11 @@ const RENEWAL_MARGIN_MS = 29 * DAY_MS;
 
 export function toCredentials({ token, expiresAt, user }) {
 	return { token, expiresAt, userId: user.id };
+}
+
+async function hasUnsentWork(connection) {
+	const { pendingCount, attentionCount } = await countQueue(connection);
+	return pendingCount + attentionCount > 0 || hasDrafts(connection);
 }
 
 /**
@@ -86,8 +92,8 @@ export async function openUserSession({ adapters, credentials, freshProfile, onE
 			unsubscribe();
 			requests.abort();
 			await Promise.all([services.stop(), lastRenewal]);
-			const { pendingCount, attentionCount } = await database.close(countQueue);
-			if (shouldDeleteSentData && pendingCount + attentionCount === 0) {
+			const isDataNeeded = await database.close(hasUnsentWork);
+			if (shouldDeleteSentData && !isDataNeeded) {
 				await adapters.files.remove(filePaths.userDirectory);
 				await adapters.sqlite.remove(databaseName);
 			}

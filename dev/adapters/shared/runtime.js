@@ -75,6 +75,7 @@ export function createRuntime({ hardware, clock, uris, initialUrl, sendRequest, 
 					events.notification.emit(notification);
 				}
 			},
+			dismissAll: async () => void records.notifications.splice(0),
 			subscribe: events.notificationTap.subscribe,
 		},
 		crashReporter: {

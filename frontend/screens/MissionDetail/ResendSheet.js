@@ -1,4 +1,5 @@
 import { Button } from "../../components/Button.js";
+import { Notice } from "../../components/Notice.js";
 import { Sheet } from "../../components/Sheet.js";
 import { Text } from "../../components/Text.js";
 import { useUserServices } from "../../context/SessionContext.js";
@@ -43,6 +44,13 @@ function ResendForm({ mission, document, onClose }) {
 
 	return (
 		<>
+			{document.upload && (
+				<Notice
+					icon="time"
+					title="It hasn’t left your phone yet"
+					message="These addresses replace the queued ones. Anyone left blank gets no copy."
+				/>
+			)}
 			<EmailFields form={form} parties={parties} />
 			<Text variant="secondary">
 				{isClosed(mission)

@@ -50,3 +50,13 @@ test("says what happens to unsent work before signing out", async () => {
 	expect(screen.getByText("1 item hasn’t been sent")).toBeOnTheScreen();
 	expect(phone.app.session.get().status).toBe("signedIn");
 });
+
+test("says that a draft stays before signing out", async () => {
+	const phone = await startPhone();
+	await phone.services.drafts.save("newMission", { values: {} });
+	await renderApp(phone, SettingsScreen);
+
+	fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
+
+	expect(await screen.findByText("You have an unfinished draft")).toBeOnTheScreen();
+});

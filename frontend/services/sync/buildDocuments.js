@@ -15,6 +15,8 @@ import { changeUpload } from "./upload.js";
 
 // Printing uses a web view, which the system can end without an answer.
 const PRINT_TIMEOUT_MS = 2 * MINUTE_MS;
+// Decoding can also fail for lack of memory, so a photo is left out only after several builds.
+const MAX_DECODE_ATTEMPT_COUNT = 5;
 
 /** Builds each PDF that is due. A failed build is retried like a failed upload. */
 export async function buildDocuments(context) {
@@ -33,6 +35,9 @@ export async function buildDocuments(context) {
 			);
 		} catch (error) {
 			recordFailure(adapters, "document build", error);
+			if (!error.code) {
+				adapters.crashReporter.captureError(error);
+			}
 			await changeUpload(context, upload, (connection) =>
 				postponeUpload(connection, upload, planRetry(context, upload, error)),
 			);
@@ -56,7 +61,7 @@ async function buildPdf(context, upload) {
 		kind: upload.kind,
 		mission: snapshot,
 		company: profile.get().company,
-		images: await loadImages(context, mediaItems),
+		images: await loadImages(context, mediaItems, upload.attempts >= MAX_DECODE_ATTEMPT_COUNT),
 		generatedAt: upload.createdAt,
 	});
 	const { uri, pageCount } = await withTimeout(
@@ -70,7 +75,11 @@ async function buildPdf(context, upload) {
 }
 
 /** Returns a data URI by media ID. Copies shrink as their number grows, to keep the PDF under 8 MB. */
-async function loadImages({ adapters: { files, images }, mediaFiles }, mediaItems) {
+async function loadImages(
+	{ adapters: { files, images }, mediaFiles },
+	mediaItems,
+	canOmitUndecodable,
+) {
 	const copySize = { maxEdge: mediaItems.length > 20 ? 720 : 1100, quality: 0.6 };
 	const dataUris = {};
 	for (const media of mediaItems) {
@@ -82,9 +91,15 @@ async function loadImages({ adapters: { files, images }, mediaFiles }, mediaItem
 			dataUris[media.id] = `data:image/png;base64,${await files.readBase64(uri)}`;
 			continue;
 		}
-		const copy = await images.resize(uri, copySize);
-		dataUris[media.id] = `data:image/jpeg;base64,${await files.readBase64(copy.uri)}`;
-		await files.removeTemporary(copy.uri);
+		try {
+			const copy = await images.resize(uri, copySize);
+			dataUris[media.id] = `data:image/jpeg;base64,${await files.readBase64(copy.uri)}`;
+			await files.removeTemporary(copy.uri);
+		} catch (error) {
+			if (error.code !== "unsupported_file_type" || !canOmitUndecodable) {
+				throw error;
+			}
+		}
 	}
 	return dataUris;
 }
