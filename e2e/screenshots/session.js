@@ -46,7 +46,7 @@ test("settings", async ({ company, openApp }) => {
 test("sign-out with a draft", async ({ company, openApp }) => {
 	const { page } = await openApp(company.technician);
 	await openNewMission(page);
-	await fillMissionForm(page, { memberName: "Amelia Hart" });
+	await fillMissionForm(page, { name: "Amelia Hart" });
 	await goBack(page);
 	await openSettings(page);
 	await getButton(page, "Sign out").click();
