@@ -36,6 +36,22 @@ test("keeps an offline drop-off across a restart and sends it on reconnection", 
 	expect(listDropOffOperations(phone)).toMatchObject([{ op: "create", payload: DROP_OFF_DETAILS }]);
 });
 
+test("sends a drop-off after its photo, also when that photo was retaken offline", async () => {
+	const { phone, id } = await startDelivery();
+	await phone.setOnline(false);
+	const replacesId = await phone.addPhoto(id, "dropOff");
+	await phone.services.links.recordDropOff(id, DROP_OFF_DETAILS);
+	const { uri } = await phone.device.takePicture();
+
+	await phone.services.media.addPhoto(id, { uri, category: "dropOff" }, { replacesId });
+	await phone.setOnline(true);
+
+	const operations = phone.server.appliedOperations.filter(
+		({ entity, payload }) => entity === "dropOff" || payload.category === "dropOff",
+	);
+	expect(operations.map(({ entity }) => entity)).toEqual(["media", "dropOff", "media"]);
+});
+
 test("records one drop-off on a double tap", async () => {
 	const { phone, id } = await startDropOff();
 

@@ -21,10 +21,10 @@ export function createMediaService({ adapters, store, profile, filePaths, mediaF
 
 	/** Returns whether the server never heard of the record, so that its file can go at once. */
 	async function writeDeletion(writer, { id, missionId }) {
-		const operations = (await listMissionOperations(writer.connection, [missionId])).filter(
-			(operation) => operation.entityId === id,
-		);
-		if (!operations.some((operation) => operation.op === "create" && !operation.isSent)) {
+		const queuedOperations = await listMissionOperations(writer.connection, [missionId]);
+		const operations = queuedOperations.filter((operation) => operation.entityId === id);
+		const creation = operations.find((operation) => operation.op === "create" && !operation.isSent);
+		if (!creation || isRequiredByQueue(creation, queuedOperations)) {
 			await writer.enqueue({ entity: "media", entityId: id, op: "delete", payload: { missionId } });
 			return false;
 		}
@@ -129,6 +129,14 @@ export function createMediaService({ adapters, store, profile, filePaths, mediaF
 			}
 		},
 	};
+}
+
+/** The server refuses a drop-off that arrives before any photo of it. */
+function isRequiredByQueue(creation, queuedOperations) {
+	return (
+		creation.payload.category === "dropOff" &&
+		queuedOperations.some(({ entity, op }) => entity === "dropOff" && op === "create")
+	);
 }
 
 function findReplacedMedia(mission, media, replacesId) {

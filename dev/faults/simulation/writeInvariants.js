@@ -5,6 +5,7 @@ import {
 	downloadFile,
 	findById,
 	findRejection,
+	hasSecondPhone,
 	keepLast,
 	listAcknowledged,
 } from "./writes.js";
@@ -131,5 +132,14 @@ export function checkRejectionsAreShown({ ledger, rejectedOperations }) {
 			.listRejections()
 			.some((item) => item.id === id || (item.canCorrect && item.missionId === missionId));
 		assert.ok(isShown, `The user never saw that operation ${id} was rejected with ${code}`);
+	}
+}
+
+/** A phone checks its own input, so only a deletion on the user's other phone can invalidate it. */
+export function checkOperationsAreValid(state) {
+	const inputCodes = ["validation_failed", "signature_missing"];
+	const canInterfere = hasSecondPhone(state, state.phones[0].user);
+	for (const { title, error } of canInterfere ? [] : state.ledger.listRejections()) {
+		assert.ok(!inputCodes.includes(error.code), `"${title}" was rejected with ${error.code}`);
 	}
 }
