@@ -6,6 +6,7 @@ const FIRST_UNIQUE_NUMBER = 100_000;
 export function createLedger() {
 	const writes = [];
 	const rejections = new Map();
+	const actorsByMission = new Map();
 	let lastNumber = FIRST_UNIQUE_NUMBER;
 
 	return {
@@ -22,6 +23,11 @@ export function createLedger() {
 			Object.assign(entry, await task(), { isAcknowledged: true });
 			return entry;
 		},
+		/** `actor` is a phone, or null for the platform. */
+		recordActor(missionId, actor) {
+			actorsByMission.set(missionId, new Set(actorsByMission.get(missionId)).add(actor));
+		},
+		listActors: (missionId) => [...(actorsByMission.get(missionId) ?? [])],
 		listWrites: (kind) => writes.filter((write) => write.kind === kind),
 		/** Records and returns the items that the phone lists under "Needs attention". */
 		async recordRejections({ queue, database }) {

@@ -8,7 +8,10 @@ function selectMission(isEligible, run) {
 	return async (context) => {
 		const missions = await context.company.platform.listMissions();
 		const mission = context.pick(missions.filter(({ status }) => isEligible(status)));
-		return mission && run({ ...context, mission, phone: null });
+		if (mission) {
+			context.ledger.recordActor(mission.id, null);
+			await run({ ...context, mission, phone: null });
+		}
 	};
 }
 

@@ -110,6 +110,9 @@ async function attemptAction(context, step) {
 		if (action.isOffered && !mission) {
 			return false;
 		}
+		if (mission) {
+			context.ledger.recordActor(mission.id, phone);
+		}
 		phone.network.planFaults(step.faults);
 		await action.run({ ...context, mission });
 		counters.add(`actions: ${step.action}`);

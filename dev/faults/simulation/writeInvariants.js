@@ -5,7 +5,6 @@ import {
 	downloadFile,
 	findById,
 	findRejection,
-	hasSecondPhone,
 	keepLast,
 	listAcknowledged,
 } from "./writes.js";
@@ -135,11 +134,18 @@ export function checkRejectionsAreShown({ ledger, rejectedOperations }) {
 	}
 }
 
-/** A phone checks its own input, so only a deletion on the user's other phone can invalidate it. */
-export function checkOperationsAreValid(state) {
-	const inputCodes = ["validation_failed", "signature_missing"];
-	const canInterfere = hasSecondPhone(state, state.phones[0].user);
-	for (const { title, error } of canInterfere ? [] : state.ledger.listRejections()) {
-		assert.ok(!inputCodes.includes(error.code), `"${title}" was rejected with ${error.code}`);
+/**
+ * Faults alone never cause a rejection: it takes a second actor on the mission. The exceptions are a
+ * dispatcher's module, which can be switched off, and a card request that arrives after its timeout.
+ */
+export function checkRejectionsHaveConflict({ ledger, company }) {
+	for (const { missionId, title, error } of ledger.listRejections()) {
+		const [actor, ...otherActors] = ledger.listActors(missionId);
+		const hasCardConflict =
+			["card_attempt_unresolved", "payment_read_only"].includes(error.code) &&
+			ledger.listWrites("charge").some((write) => write.missionId === missionId);
+		if (company.technicians.includes(actor?.user) && otherActors.length === 0) {
+			assert.ok(hasCardConflict, `"${title}" was rejected with ${error.code} and no conflict`);
+		}
 	}
 }

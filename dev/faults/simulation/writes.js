@@ -24,18 +24,12 @@ export function findRejection({ ledger }, op, entityId) {
 		.find(({ operation }) => operation?.op === op && operation.entityId === entityId);
 }
 
-export function hasSecondPhone({ phones }, user) {
-	return phones.filter((phone) => phone.user === user).length > 1;
-}
-
 /** Evidence may be refused only after the same user finished the mission on their other phone. */
 export function checkEvidenceRefusal(state, { id, mission, phone }, label) {
 	const isFinishedByAuthor = mission.status === "finished" && mission.assigneeId === phone.user.id;
+	const hasSecondPhone = state.phones.filter(({ user }) => user === phone.user).length > 1;
 	assert.ok(findRejection(state, "create", id), `${label} ${id} is neither stored nor rejected`);
-	assert.ok(
-		isFinishedByAuthor && hasSecondPhone(state, phone.user),
-		`${label} ${id} was refused as evidence`,
-	);
+	assert.ok(isFinishedByAuthor && hasSecondPhone, `${label} ${id} was refused as evidence`);
 }
 
 export async function downloadFile({ stack, company }, { remoteKey }) {
