@@ -39,6 +39,9 @@ import (
 	"layby/internal/worker"
 )
 
+// An expiry only writes to PostgreSQL, so more goroutines would only wait for the pool.
+const transferExpiryConcurrency = 4
+
 // App is one server instance.
 type App struct {
 	Handler http.Handler
@@ -96,9 +99,9 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, logger
 	missions.AddObserver(hub.ObserveMission)
 	missions.AddObserver(collection.ObserveMission)
 	missions.AddObserver(webhook.NewObserver(jobs))
-	jobs.Handle(webhook.JobKind, webhook.NewSender(pool).Deliver)
+	jobs.Handle(webhook.JobKind, webhook.JobConcurrency, webhook.NewSender(pool).Deliver)
 	transfers := transfer.NewService(missions, companies)
-	jobs.Handle(transfer.ExpiryJobKind, transfers.Expire)
+	jobs.Handle(transfer.ExpiryJobKind, transferExpiryConcurrency, transfers.Expire)
 
 	api := &httpapi.Server{
 		Logger:        logger,

@@ -9,7 +9,12 @@ import (
 	"layby/internal/worker"
 )
 
-const captureJobKind = "card.capture"
+const (
+	captureJobKind = "card.capture"
+	// A waiting attempt costs goroutines and a socket. 100,000 technicians start at most 45 a second,
+	// so waits of the full 150 s keep 1,350 open on each of five instances.
+	captureConcurrency = 2048
+)
 
 // Ages of an attempt, and the intervals of its status queries.
 const (

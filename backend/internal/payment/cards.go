@@ -37,7 +37,7 @@ type Cards struct {
 // NewCards registers the capture job with jobs. terminal is nil when no endpoint is configured.
 func NewCards(pool *pgxpool.Pool, missions *mission.Store, jobs *worker.Worker, terminal *cardterminal.Client, logger *slog.Logger, now func() time.Time) *Cards {
 	cards := &Cards{pool: pool, missions: missions, terminal: terminal, logger: logger, now: now}
-	jobs.Handle(captureJobKind, cards.runCapture)
+	jobs.Handle(captureJobKind, captureConcurrency, cards.runCapture)
 	return cards
 }
 

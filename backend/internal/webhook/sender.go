@@ -10,6 +10,7 @@ import (
 	"math/rand/v2"
 	"net/http"
 	"net/url"
+	"os"
 	"strconv"
 	"time"
 
@@ -24,11 +25,16 @@ import (
 // JobKind is the kind of the jobs that Sender.Deliver handles.
 const JobKind = "webhook.deliver"
 
+// JobConcurrency is the number of requests that an instance can have in flight, for all companies.
+const JobConcurrency = 1024
+
 const (
 	requestTimeout   = 15 * time.Second
 	maxResponseBytes = 64 << 10
 	maxRetryAfter    = 24 * time.Hour
 	maxPostponement  = 5 * time.Minute
+	// maxStalledAge is later than the last retry of a message whose attempts all fail at once.
+	maxStalledAge = 4 * 24 * time.Hour
 )
 
 // retryDelays follow the failed attempts in order, and span about three days.
@@ -82,11 +88,14 @@ func (s *Sender) Deliver(ctx context.Context, attempt worker.Attempt) error {
 		return worker.Discard(err)
 	}
 
-	if !s.limiter.tryAcquire(payload.CompanyID) {
+	switch err := s.limiter.tryAcquire(payload.CompanyID); {
+	case errors.Is(err, errEndpointStalled):
+		return postponeStalledMessage(attempt, payload.CompanyID)
+	case err != nil:
 		return postponeMessage(attempt)
 	}
 	status, header, err := s.postMessage(ctx, target, "msg_"+attempt.JobID.String(), body)
-	s.limiter.release(payload.CompanyID)
+	s.limiter.release(payload.CompanyID, os.IsTimeout(err))
 	switch {
 	case err != nil:
 		return scheduleRetry(attempt, 0, fmt.Errorf("webhook of company %s: %w", payload.CompanyID, err))
@@ -151,10 +160,20 @@ func scheduleRetry(attempt worker.Attempt, minimumDelay time.Duration, cause err
 	return worker.RetryAfter(delay+rand.N(delay/10), cause)
 }
 
-// postponeMessage waits longer as the message ages, so that the backlog of a dead endpoint costs few writes.
+// postponeMessage waits longer as the message ages, so that the backlog of a slow endpoint costs few writes.
 func postponeMessage(attempt worker.Attempt) error {
 	maxDelay := min(max(time.Since(attempt.CreatedAt)/10, time.Second), maxPostponement)
 	return worker.Postpone(rand.N(maxDelay))
+}
+
+// postponeStalledMessage backs off exponentially and has an end. A stalled endpoint takes four
+// messages a minute, so its backlog would otherwise grow without limit and fill every sweep.
+func postponeStalledMessage(attempt worker.Attempt, companyID uuid.UUID) error {
+	age := time.Since(attempt.CreatedAt)
+	if age > maxStalledAge {
+		return worker.Discard(fmt.Errorf("webhook of company %s: endpoint is stalled and the message is older than %s", companyID, maxStalledAge))
+	}
+	return worker.Postpone(rand.N(min(max(age, requestTimeout), maxRetryAfter)))
 }
 
 // parseRetryAfter accepts seconds or an HTTP date, and returns 0 for any other value.

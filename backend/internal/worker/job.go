@@ -15,8 +15,8 @@ import (
 type Job struct {
 	// ID is the idempotency key: inserting the ID of a pending job has no effect.
 	ID uuid.UUID
-	// Kind selects the handler and has the form "group.name". Each group has its own queue and
-	// goroutines, so a slow endpoint delays only the kinds of its group.
+	// Kind selects the handler. Each kind has its own queue and goroutines, so a backlog or a slow
+	// endpoint delays no other kind.
 	Kind string
 	// Payload is stored as JSON.
 	Payload any

@@ -20,17 +20,8 @@ const (
 
 // runJob leases a due job, runs its handler and stores the outcome. The attempt number is the
 // lease's fencing token: after a takeover, the previous holder's writes match no row.
-func (w *Worker) runJob(ctx context.Context, jobID uuid.UUID, kind string) error {
-	handler, isHandled := w.handlers[kind]
-	if !isHandled {
-		return nil
-	}
-	attempt := Attempt{JobID: jobID}
-	err := w.pool.QueryRow(ctx, `
-		UPDATE jobs SET attempts = attempts + 1, lease_expires_at = now() + $2::interval
-		WHERE id = $1 AND `+isRunnableSQL+`
-		RETURNING attempts, created_at, payload`,
-		jobID, w.leaseDuration).Scan(&attempt.Number, &attempt.CreatedAt, &attempt.payload)
+func (w *Worker) runJob(ctx context.Context, renewer *leaseRenewer, jobID uuid.UUID, kind string) error {
+	attempt, err := w.leaseJob(ctx, jobID, kind)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return nil
 	}
@@ -38,16 +29,9 @@ func (w *Worker) runJob(ctx context.Context, jobID uuid.UUID, kind string) error
 		return fmt.Errorf("lease job %s: %w", jobID, err)
 	}
 
-	handlerCtx, cancelHandler := context.WithCancel(ctx)
-	renewalDone := make(chan struct{})
-	go func() {
-		defer close(renewalDone)
-		w.renewLease(handlerCtx, attempt)
-		cancelHandler()
-	}()
-	handlerErr := callHandler(handlerCtx, handler, attempt)
-	cancelHandler()
-	<-renewalDone
+	leaseCtx, releaseLease := renewer.holdLease(ctx, attempt)
+	defer releaseLease()
+	handlerErr := callHandler(leaseCtx, w.queues[kind].handler, attempt)
 
 	// The outcome is stored during shutdown too, so finished work is not repeated.
 	storeCtx, cancelStore := context.WithTimeout(context.WithoutCancel(ctx), w.leaseDuration)
@@ -58,33 +42,21 @@ func (w *Worker) runJob(ctx context.Context, jobID uuid.UUID, kind string) error
 	return nil
 }
 
-// renewLease returns when ctx is cancelled, or before another instance can take the job over.
-func (w *Worker) renewLease(ctx context.Context, attempt Attempt) {
-	interval := w.leaseDuration / 5
-	ticker := time.NewTicker(interval)
-	defer ticker.Stop()
-	renewedAt := time.Now()
-	for time.Since(renewedAt) < w.leaseDuration/2 {
-		select {
-		case <-ctx.Done():
-			return
-		case <-ticker.C:
-		}
-		startedAt := time.Now()
-		// Cancelling a query closes its connection, so the end of the handler does not cancel it.
-		queryCtx, cancelQuery := context.WithTimeout(context.WithoutCancel(ctx), interval)
-		result, err := w.pool.Exec(queryCtx,
-			`UPDATE jobs SET lease_expires_at = now() + $3::interval WHERE id = $1 AND attempts = $2`,
-			attempt.JobID, attempt.Number, w.leaseDuration)
-		cancelQuery()
-		if err != nil {
-			continue
-		}
-		if result.RowsAffected() == 0 {
-			return
-		}
-		renewedAt = startedAt
+// leaseJob returns pgx.ErrNoRows if the job is finished, not due or leased.
+func (w *Worker) leaseJob(ctx context.Context, jobID uuid.UUID, kind string) (Attempt, error) {
+	leaseQueries := w.queues[kind].leaseQueries
+	if err := leaseQueries.Acquire(ctx, 1); err != nil {
+		return Attempt{}, err
 	}
+	defer leaseQueries.Release(1)
+
+	attempt := Attempt{JobID: jobID}
+	err := w.pool.QueryRow(ctx, `
+		UPDATE jobs SET attempts = attempts + 1, lease_expires_at = now() + $2::interval
+		WHERE id = $1 AND `+isRunnableSQL+`
+		RETURNING attempts, created_at, payload`,
+		jobID, w.leaseDuration).Scan(&attempt.Number, &attempt.CreatedAt, &attempt.payload)
+	return attempt, err
 }
 
 func callHandler(ctx context.Context, handler Handler, attempt Attempt) (err error) {

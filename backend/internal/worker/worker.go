@@ -9,7 +9,6 @@ import (
 	"log/slog"
 	"maps"
 	"slices"
-	"strings"
 	"sync"
 	"time"
 
@@ -18,10 +17,10 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/redis/go-redis/v9"
+	"golang.org/x/sync/semaphore"
 )
 
 const (
-	groupConcurrency  = 32
 	sweepInterval     = 2 * time.Second
 	sweepRowsPerKind  = 500
 	queuePollInterval = 200 * time.Millisecond
@@ -29,12 +28,21 @@ const (
 	leaseDuration     = 15 * time.Second
 )
 
+// queue runs the jobs of one kind.
+type queue struct {
+	handler     Handler
+	concurrency int
+	// leaseQueries paces the starts of a backlog, which would otherwise put as many queries as
+	// concurrency ahead of the API's in the pool.
+	leaseQueries *semaphore.Weighted
+}
+
 // Worker enqueues and runs jobs. Register every handler before calling Run.
 type Worker struct {
 	pool          *pgxpool.Pool
 	redis         redis.UniversalClient
 	logger        *slog.Logger
-	handlers      map[string]Handler
+	queues        map[string]queue
 	intervals     map[string]time.Duration
 	committedJobs chan Job
 	leaseDuration time.Duration
@@ -46,22 +54,24 @@ func New(pool *pgxpool.Pool, redisClient redis.UniversalClient, logger *slog.Log
 		pool:          pool,
 		redis:         redisClient,
 		logger:        logger,
-		handlers:      map[string]Handler{},
+		queues:        map[string]queue{},
 		intervals:     map[string]time.Duration{},
 		committedJobs: make(chan Job, enqueueBufferSize),
 		leaseDuration: leaseDuration,
 	}
 }
 
-// Handle registers the handler of a job kind.
-func (w *Worker) Handle(kind string, handler Handler) {
-	w.handlers[kind] = handler
+// Handle registers the handler of a job kind, of which this instance runs at most concurrency at
+// once. A handler that waits holds no pooled connection, so concurrency can exceed the pool's size.
+func (w *Worker) Handle(kind string, concurrency int, handler Handler) {
+	maxLeaseQueries := max(int64(w.pool.Config().MaxConns)/4, 1)
+	w.queues[kind] = queue{handler: handler, concurrency: concurrency, leaseQueries: semaphore.NewWeighted(maxLeaseQueries)}
 }
 
 // HandlePeriodic runs handler once per interval on one of the database's instances.
 func (w *Worker) HandlePeriodic(kind string, interval time.Duration, handler func(context.Context) error) {
 	w.intervals[kind] = interval
-	w.Handle(kind, func(ctx context.Context, _ Attempt) error {
+	w.Handle(kind, 1, func(ctx context.Context, _ Attempt) error {
 		return RetryAfter(interval, handler(ctx))
 	})
 }
@@ -90,7 +100,9 @@ func (w *Worker) Run(ctx context.Context) error {
 		return err
 	}
 
-	servers := map[string]*asynq.Server{}
+	renewer := startLeaseRenewer(w.pool, w.leaseDuration)
+	defer renewer.stop()
+	var servers []*asynq.Server
 	defer func() {
 		var shutdowns sync.WaitGroup
 		for _, server := range servers {
@@ -98,21 +110,18 @@ func (w *Worker) Run(ctx context.Context) error {
 		}
 		shutdowns.Wait()
 	}()
-	for kind := range w.handlers {
-		queue := getQueueName(queuePrefix, kind)
-		if servers[queue] != nil {
-			continue
-		}
-		servers[queue] = asynq.NewServerFromRedisClient(w.redis, asynq.Config{
-			Concurrency:       groupConcurrency,
-			Queues:            map[string]int{queue: 1},
+	for kind, queue := range w.queues {
+		server := asynq.NewServerFromRedisClient(w.redis, asynq.Config{
+			Concurrency:       queue.concurrency,
+			Queues:            map[string]int{getQueueName(queuePrefix, kind): 1},
 			TaskCheckInterval: queuePollInterval,
 			Logger:            asynqLogger{w.logger},
 			LogLevel:          asynq.WarnLevel,
 		})
-		if err := servers[queue].Start(asynq.HandlerFunc(w.processTask)); err != nil {
-			return fmt.Errorf("start queue %s: %w", queue, err)
+		if err := server.Start(w.createTaskHandler(renewer, kind)); err != nil {
+			return fmt.Errorf("start queue of kind %s: %w", kind, err)
 		}
+		servers = append(servers, server)
 	}
 
 	w.feedQueues(ctx, queuePrefix)
@@ -125,8 +134,10 @@ func (w *Worker) RunDue(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	renewer := startLeaseRenewer(w.pool, w.leaseDuration)
+	defer renewer.stop()
 	for _, job := range jobs {
-		if err := w.runJob(ctx, job.ID, job.Kind); err != nil {
+		if err := w.runJob(ctx, renewer, job.ID, job.Kind); err != nil {
 			return err
 		}
 	}
@@ -151,8 +162,7 @@ func (w *Worker) prepareDatabase(ctx context.Context) (string, error) {
 }
 
 func getQueueName(queuePrefix, kind string) string {
-	group, _, _ := strings.Cut(kind, ".")
-	return queuePrefix + ":" + group
+	return queuePrefix + ":" + kind
 }
 
 func (w *Worker) feedQueues(ctx context.Context, queuePrefix string) {
@@ -203,7 +213,7 @@ func (w *Worker) listDueJobs(ctx context.Context) ([]Job, error) {
 			ORDER BY run_at LIMIT $2
 		) AS due
 		ORDER BY due.run_at`,
-		slices.Collect(maps.Keys(w.handlers)), sweepRowsPerKind)
+		slices.Collect(maps.Keys(w.queues)), sweepRowsPerKind)
 	jobs, err := pgx.CollectRows(rows, pgx.RowToStructByNameLax[Job])
 	if err != nil {
 		return nil, fmt.Errorf("list due jobs: %w", err)
@@ -211,14 +221,16 @@ func (w *Worker) listDueJobs(ctx context.Context) ([]Job, error) {
 	return jobs, nil
 }
 
-// processTask reports success to asynq whatever happens, because the row decides about retries.
-func (w *Worker) processTask(ctx context.Context, task *asynq.Task) error {
-	jobID, err := uuid.FromBytes(task.Payload())
-	if err == nil {
-		err = w.runJob(ctx, jobID, task.Type())
+// createTaskHandler reports success to asynq whatever happens, because the row decides about retries.
+func (w *Worker) createTaskHandler(renewer *leaseRenewer, kind string) asynq.HandlerFunc {
+	return func(ctx context.Context, task *asynq.Task) error {
+		jobID, err := uuid.FromBytes(task.Payload())
+		if err == nil {
+			err = w.runJob(ctx, renewer, jobID, kind)
+		}
+		if err != nil {
+			w.logger.Warn("job state not stored; the sweep retries", "kind", kind, "error", err)
+		}
+		return nil
 	}
-	if err != nil {
-		w.logger.Warn("job state not stored; the sweep retries", "kind", task.Type(), "error", err)
-	}
-	return nil
 }

@@ -18,8 +18,9 @@ import (
 )
 
 const (
-	testKind    = "test.job"
-	testTimeout = 30 * time.Second
+	testKind        = "test.job"
+	testConcurrency = 32
+	testTimeout     = 30 * time.Second
 )
 
 var errHandler = errors.New("handler failure")
@@ -32,13 +33,13 @@ func createWorker(t *testing.T, handler Handler) *Worker {
 	redisClient := redis.NewClient(redisOptions)
 	t.Cleanup(func() { assert.NoError(t, redisClient.Close()) })
 	worker := New(testdb.New(t), redisClient, slog.New(slog.DiscardHandler))
-	worker.Handle(testKind, handler)
+	worker.Handle(testKind, testConcurrency, handler)
 	return worker
 }
 
 func createSecondInstance(first *Worker) *Worker {
 	second := New(first.pool, first.redis, first.logger)
-	second.Handle(testKind, first.handlers[testKind])
+	second.Handle(testKind, testConcurrency, first.queues[testKind].handler)
 	return second
 }
 
@@ -124,15 +125,15 @@ func TestRunStartsJobThatWasMovedEarlier(t *testing.T) {
 	assert.Equal(t, job.ID, receive(t, attempts).JobID)
 }
 
-func TestRunKeepsBlockedGroupFromDelayingAnother(t *testing.T) {
+func TestRunKeepsBlockedKindFromDelayingAnother(t *testing.T) {
 	handler, attempts := recordAttempts(nil)
 	worker := createWorker(t, handler)
-	worker.Handle("slow.job", func(context.Context, Attempt) error {
+	worker.Handle("test.slowJob", testConcurrency, func(context.Context, Attempt) error {
 		<-t.Context().Done()
 		return nil
 	})
-	for range groupConcurrency + 1 {
-		worker.Enqueue(insertJob(t, worker, NewJob("slow.job", nil)))
+	for range testConcurrency + 1 {
+		worker.Enqueue(insertJob(t, worker, NewJob("test.slowJob", nil)))
 	}
 	job := insertJob(t, worker, NewJob(testKind, nil))
 
