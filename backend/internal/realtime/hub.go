@@ -113,6 +113,7 @@ func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request, session 
 		return err
 	}
 	client.attach(connection)
+	h.closeExcessSockets(session)
 	go func() {
 		defer h.sockets.remove(client)
 		client.readMessages(h.idleTimeout, h.onActivity)

@@ -30,18 +30,33 @@ type socket struct {
 	isWriting  bool
 	// closeCode is zero while the socket is open.
 	closeCode int
+	// activeAt is the time of the handshake or of the client's last frame.
+	activeAt time.Time
 }
 
 // attach ends the handshake and performs the writes or the close that were requested during it.
 func (s *socket) attach(connection *websocket.Conn) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	s.connection = connection
+	s.connection, s.activeAt = connection, time.Now()
 	if s.closeCode != 0 {
 		go s.closeConnection(s.closeCode)
 		return
 	}
 	s.startWriterLocked()
+}
+
+// getActivityTime reports a socket as not open during its handshake, which may still fail.
+func (s *socket) getActivityTime() (activeAt time.Time, isOpen bool) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return s.activeAt, s.connection != nil && s.closeCode == 0
+}
+
+func (s *socket) markActive() {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.activeAt = time.Now()
 }
 
 // send queues payload without blocking. A client that falls maxQueuedMessages behind is closed.
@@ -130,6 +145,7 @@ func (s *socket) readMessages(idleTimeout time.Duration, onActivity func(uuid.UU
 	recordActivity := func(position *company.Position) {
 		_ = s.connection.SetReadDeadline(time.Now().Add(idleTimeout))
 		pingTimer.Reset(pingDelay)
+		s.markActive()
 		onActivity(s.session.UserID, position)
 	}
 	s.connection.SetReadLimit(maxMessageBytes)
