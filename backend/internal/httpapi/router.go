@@ -29,13 +29,14 @@ func NewRouter(server *Server, trustedProxies []string) (*gin.Engine, error) {
 		server.recordRequest,
 		gin.CustomRecoveryWithWriter(nil, recoverPanic),
 		setResponseHeaders,
+		newBodyBudget().attachReservation,
 		server.checkRequest(indexRoutes()),
 	)
 
 	rejectRequest := func(c *gin.Context, _ error) {
 		writeProblem(c, problem.New(problem.ValidationFailed, "the request's parameters or body cannot be decoded"))
 	}
-	handler := NewStrictHandlerWithOptions(server, nil, StrictGinServerOptions{
+	handler := NewStrictHandlerWithOptions(server, []StrictMiddlewareFunc{releaseBodyBeforeResponse}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  rejectRequest,
 		HandlerErrorFunc:         writeProblem,
 		ResponseErrorHandlerFunc: writeProblem,

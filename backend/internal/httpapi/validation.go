@@ -77,12 +77,10 @@ func validateBody(c *gin.Context, route *routers.Route) error {
 	if err := limitBody(c, maxBytes); err != nil {
 		return err
 	}
-	document, err := io.ReadAll(c.Request.Body)
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return err
-	}
+	reservation := getBodyReservation(c)
+	document, err := readBody(c, reservation)
 	if err != nil {
-		return problem.New(problem.ServiceUnavailable, "the request body was interrupted")
+		return err
 	}
 
 	// A platform is told of input that would be dropped. A phone's queued work is never refused for it.
@@ -91,7 +89,7 @@ func validateBody(c *gin.Context, route *routers.Route) error {
 		return problem.NewInvalidField("body", "is not encoded in UTF-8")
 	}
 	document = text.CleanJSON(bytes.TrimPrefix(document, []byte(byteOrderMark)))
-	value, err := decodeJSON(document)
+	value, err := decodeJSON(document, reservation)
 	if err == nil && isStrict {
 		err = api.RejectUnknownFields(jsonContent.Schema.Value, value)
 	}
@@ -105,9 +103,29 @@ func validateBody(c *gin.Context, route *routers.Route) error {
 	return nil
 }
 
-func decodeJSON(document []byte) (value any, err error) {
-	if countJSONValues(document) > maxJSONValueCount {
+func readBody(c *gin.Context, reservation *bodyReservation) ([]byte, error) {
+	document, err := io.ReadAll(reservingReader{body: c.Request.Body, reservation: reservation})
+	if refusal, isRefused := errors.AsType[*problem.Error](err); isRefused {
+		reservation.release()
+		drainBody(c)
+		return nil, refusal
+	}
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return nil, err
+	}
+	if err != nil {
+		return nil, problem.New(problem.ServiceUnavailable, "the request body was interrupted")
+	}
+	return document, nil
+}
+
+func decodeJSON(document []byte, reservation *bodyReservation) (value any, err error) {
+	valueCount := countJSONValues(document)
+	if valueCount > maxJSONValueCount {
 		return nil, problem.New(problem.PayloadTooLarge, "the request body exceeds the limit of %d JSON values", maxJSONValueCount)
+	}
+	if err := reservation.grow(len(document)*memoryPerDecodedByte + valueCount*memoryPerDecodedValue); err != nil {
+		return nil, err
 	}
 	err = json.Unmarshal(document, &value)
 	if syntaxError, ok := errors.AsType[*json.SyntaxError](err); ok {
