@@ -70,8 +70,9 @@ func (f *fixture) exhaustBodyBudget(caller actor) (disconnect func()) {
 	return f.startStalledPushes(caller, 16, 2*mebibyte-1)
 }
 
-func (f *fixture) encodeDenseUpdate() string {
-	return f.encodeNotesUpdate(`{"a":0}`, 49_990)
+// encodeLargeUpdate returns a body that counts nearly 3 MiB.
+func (f *fixture) encodeLargeUpdate() string {
+	return f.encodeNotesUpdate(`{"a":0}`, 3000)
 }
 
 func (f *fixture) pushBody(caller actor, body string) *apitest.Response {
@@ -82,14 +83,15 @@ func TestLargeBodyIsRefusedWhileTheCallersBudgetIsExhausted(t *testing.T) {
 	f := newFixture(t, newServer(t))
 	f.exhaustBodyBudget(assignee)
 
-	f.pushBody(assignee, f.encodeDenseUpdate()).RequireStatus(http.StatusServiceUnavailable)
+	f.pushBody(assignee, f.encodeLargeUpdate()).RequireStatus(http.StatusServiceUnavailable)
 }
 
 func TestRefusedBodyIsNotDecoded(t *testing.T) {
 	f := newFixture(t, newServer(t))
 	f.startStalledPushes(assignee, 8, 2*mebibyte-1)
+	body := f.encodeNotesUpdate(`{"a":0}`, 49_990)
 
-	status, allocatedBytes := f.measureRequest(assignee, http.MethodPost, "/sync", jsonHeader, strings.NewReader(f.encodeDenseUpdate()))
+	status, allocatedBytes := f.measureRequest(assignee, http.MethodPost, "/sync", jsonHeader, strings.NewReader(body))
 
 	assert.Equal(t, http.StatusServiceUnavailable, status)
 	assert.Less(t, allocatedBytes, uint64(4*mebibyte))
@@ -98,7 +100,7 @@ func TestRefusedBodyIsNotDecoded(t *testing.T) {
 func TestRefusedBodyIsReadToItsEnd(t *testing.T) {
 	f := newFixture(t, newServer(t))
 	f.exhaustBodyBudget(assignee)
-	body := strings.NewReader(f.encodeDenseUpdate())
+	body := strings.NewReader(f.encodeLargeUpdate())
 
 	status, _ := f.measureRequest(assignee, http.MethodPost, "/sync", jsonHeader, body)
 
@@ -117,14 +119,14 @@ func TestExhaustedBudgetDoesNotAffectAColleague(t *testing.T) {
 	f := newFixture(t, newServer(t))
 	f.exhaustBodyBudget(otherTechnician)
 
-	f.pushBody(assignee, f.encodeDenseUpdate()).RequireStatus(http.StatusOK)
+	f.pushBody(assignee, f.encodeLargeUpdate()).RequireStatus(http.StatusOK)
 }
 
 func TestSlowSenderHoldsNoBudgetForUnsentBytes(t *testing.T) {
 	f := newFixture(t, newServer(t))
 	f.startStalledPushes(assignee, 300, kibibyte)
 
-	f.pushBody(assignee, f.encodeDenseUpdate()).RequireStatus(http.StatusOK)
+	f.pushBody(assignee, f.encodeLargeUpdate()).RequireStatus(http.StatusOK)
 }
 
 func TestInterruptedBodyReleasesItsBudget(t *testing.T) {
@@ -133,26 +135,27 @@ func TestInterruptedBodyReleasesItsBudget(t *testing.T) {
 
 	disconnect()
 
-	f.pushBody(assignee, f.encodeDenseUpdate()).RequireStatus(http.StatusOK)
+	f.pushBody(assignee, f.encodeLargeUpdate()).RequireStatus(http.StatusOK)
 }
 
 func TestSlowReceiverHoldsNoBudget(t *testing.T) {
 	f := newFixture(t, newServer(t))
+	f.startStalledPushes(assignee, 15, 2*mebibyte-1) // Leaves 4 MiB.
 	stalled := make(chan struct{})
 	recorder := stalledRecorder{httptest.NewRecorder(), sync.OnceFunc(func() { close(stalled) }), t.Context().Done()}
 	var request sync.WaitGroup
 	request.Go(func() {
-		f.server.Handler.ServeHTTP(recorder, f.newPushRequest(assignee, strings.NewReader(f.encodeDenseUpdate())))
+		f.server.Handler.ServeHTTP(recorder, f.newPushRequest(assignee, strings.NewReader(f.encodeLargeUpdate())))
 	})
 	t.Cleanup(request.Wait)
 	<-stalled
 
-	f.pushBody(assignee, f.encodeDenseUpdate()).RequireStatus(http.StatusOK)
+	f.pushBody(assignee, f.encodeLargeUpdate()).RequireStatus(http.StatusOK)
 }
 
 func TestBodyAtBothLimitsFitsTheBudget(t *testing.T) {
 	f := newFixture(t, newServer(t))
-	body := f.encodeDenseUpdate()
+	body := f.encodeNotesUpdate(`{"a":0}`, 49_990)
 
 	f.pushBody(assignee, body+strings.Repeat(" ", 2*mebibyte-len(body))).RequireStatus(http.StatusOK)
 }
