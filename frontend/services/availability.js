@@ -1,8 +1,11 @@
-import { getEntry } from "../database/entries.js";
 import { listMissionSummaries } from "../database/missions.js";
 import { insertOperation } from "../database/operations.js";
 import { isOccupying } from "../domain/status.js";
-import { saveAvailability } from "./profile.js";
+import {
+	deleteAvailabilityPrediction,
+	loadProfile,
+	saveAvailabilityPrediction,
+} from "./profile.js";
 
 // Missions that only wait for someone else sort last, so the first rows decide.
 const OPEN_MISSION_LIMIT = 20;
@@ -27,11 +30,11 @@ export async function predictAvailability(connection, userId, { previous, missio
 	if (wasOccupying === isOccupying(mission, userId)) {
 		return;
 	}
-	const { availability } = (await getEntry(connection, "profile")).user;
+	const { availability } = (await loadProfile(connection)).user;
 	if (!wasOccupying && availability === "available") {
-		await saveAvailability(connection, "busy");
+		await saveAvailabilityPrediction(connection, "busy");
 	} else if (availability === "busy" && !(await hasOccupyingMission(connection, userId))) {
-		await saveAvailability(connection, "available");
+		await saveAvailabilityPrediction(connection, "available");
 	}
 }
 
@@ -39,8 +42,9 @@ export function createAvailabilityService({ adapters, store, profile }) {
 	return {
 		/** @param {"available" | "busy" | "off"} availability */
 		set: (availability) =>
-			store.write((connection) =>
-				insertOperation(connection, {
+			store.write(async (connection) => {
+				await deleteAvailabilityPrediction(connection);
+				await insertOperation(connection, {
 					id: adapters.createUuid(),
 					missionId: null,
 					entity: "user",
@@ -49,7 +53,7 @@ export function createAvailabilityService({ adapters, store, profile }) {
 					version: 1,
 					payload: { availability },
 					createdAt: new Date(adapters.clock.now()).toISOString(),
-				}),
-			),
+				});
+			}),
 	};
 }
