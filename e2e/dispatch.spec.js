@@ -102,3 +102,26 @@ test("a dispatcher sees a technician's position until they go off duty", async (
 	await getButton(page, "Technicians").click();
 	await expect(row).not.toContainText("position", { timeout: 20_000 });
 });
+
+test("a tapped notification opens its mission over a sheet, which keeps its text", async ({
+	company,
+	openApp,
+	seedMission,
+}) => {
+	const currentMission = await seedMission({ status: "en_route" });
+	const newMission = await seedMission({ status: "assigned" });
+	const { page, device } = await openSyncedApp(openApp, company.technician);
+	await openMission(page, currentMission);
+	await getButton(page, /Report a problem/).click();
+	const note = page.getByRole("textbox", { name: "Note (optional)" });
+	await note.fill("Gate is locked");
+
+	await device.tapNotification({ missionId: newMission.id });
+	await getButton(page, "Refuse").click();
+	await getButton(page, "Too far away").click();
+	await getButton(page, "Refuse mission").click();
+
+	await expect(note).toHaveValue("Gate is locked");
+	await getButton(page, "Cancel").click();
+	await expect(page.getByRole("dialog")).toBeHidden();
+});

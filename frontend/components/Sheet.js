@@ -8,6 +8,7 @@ import { IconTile } from "./IconTile.js";
 import { useOpenSheetRegistration } from "./SheetHost.js";
 import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetParts.js";
 import { Text } from "./Text.js";
+import { useSheetScreen } from "./useSheetScreen.js";
 
 const ANIMATION_CONFIG = { duration: 240 };
 
@@ -16,7 +17,8 @@ const ANIMATION_CONFIG = { duration: 240 };
  * set `isOpen` to false. The children mount on each opening, in a portal: they see the app's
  * providers but not the navigator or the screen's contexts. State that an input edits belongs in a
  * child, since props cross the portal one render late. Rows that can be many go in `listProps`,
- * the props of a virtualised FlatList below the children.
+ * the props of a virtualised FlatList below the children. A sheet is hidden, with its state, while
+ * its screen is covered.
  */
 export function Sheet({ isOpen, ...sheetProps }) {
 	return isOpen ? <OpenSheet {...sheetProps} /> : null;
@@ -38,28 +40,38 @@ function OpenSheet({
 	const modalRef = useRef(null);
 	const unmountedModalRef = useRef(null);
 	const requestClose = isDismissible ? onClose : undefined;
-	useOpenSheetRegistration();
+	const { isCovered, Container } = useSheetScreen();
+	useOpenSheetRegistration(!isCovered);
 
 	useEffect(() => {
 		const modal = modalRef.current;
 		unmountedModalRef.current = null;
-		Keyboard.dismiss();
 		modal.present();
 		return () => {
 			unmountedModalRef.current = modal;
-			Keyboard.dismiss();
 		};
 	}, []);
 
-	// The newest listener runs first, so subscribing once keeps the back button on the top sheet.
+	useEffect(() => {
+		if (isCovered) {
+			return undefined;
+		}
+		Keyboard.dismiss();
+		return () => Keyboard.dismiss();
+	}, [isCovered]);
+
+	// The newest listener runs first, so a render must not subscribe again below the top sheet.
 	const handleBackPress = useEffectEvent(() => {
 		requestClose?.();
 		return true;
 	});
 	useEffect(() => {
+		if (isCovered) {
+			return undefined;
+		}
 		const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
 		return () => subscription.remove();
-	}, []);
+	}, [isCovered]);
 
 	// A modal unmounted before its opening animation starts would otherwise stay on screen.
 	function handleChange(index) {
@@ -118,6 +130,7 @@ function OpenSheet({
 			enablePanDownToClose={isDismissible}
 			enableBlurKeyboardOnGesture
 			keyboardBlurBehavior="restore"
+			containerComponent={Container}
 			backdropComponent={renderBackdrop}
 			backgroundComponent={SheetBackground}
 			handleComponent={SheetHandle}

@@ -29,13 +29,16 @@ export function SheetHost({ children }) {
 	);
 }
 
-/** Counts the calling component as an open sheet while it is mounted. */
-export function useOpenSheetRegistration() {
+/** Counts the calling component as an open sheet while it is mounted and `isVisible`. */
+export function useOpenSheetRegistration(isVisible) {
 	const setOpenCount = useContext(OpenCountSetterContext);
 	useEffect(() => {
+		if (!isVisible) {
+			return undefined;
+		}
 		setOpenCount?.((count) => count + 1);
 		return () => setOpenCount?.((count) => count - 1);
-	}, [setOpenCount]);
+	}, [isVisible, setOpenCount]);
 }
 
 const styles = StyleSheet.create({

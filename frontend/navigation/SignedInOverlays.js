@@ -23,7 +23,7 @@ export function SignedInOverlays({ navigationRef }) {
 	);
 }
 
-// Pushing keeps the current screen, which may hold an unsaved drawing or form, one step back.
+// Pushing keeps the current screen, which may hold an unsaved form or an open sheet, one step back.
 function openMission(navigationRef, missionId) {
 	const route = navigationRef.getCurrentRoute();
 	if (route.name !== "MissionDetail" || route.params.missionId !== missionId) {

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue, useEffect, useRef, useState } from "react";
 import { StatusBadge } from "../../components/Badge.js";
 import { MissionFallback } from "../../components/MissionFallback.js";
@@ -34,7 +33,6 @@ function MissionDetail({ mission }) {
 	// A new status and its buttons are drawn first, and the rest follows without blocking a tap.
 	const deferredMission = useDeferredValue(mission);
 	const journey = useJourney(mission);
-	const isFocused = useIsFocused();
 	const [isArrivalDismissed, setIsArrivalDismissed] = useState(false);
 	const unconfirmedPickup = findUnconfirmedPickup(deferredMission);
 	const scrollRef = useRef(null);
@@ -69,7 +67,7 @@ function MissionDetail({ mission }) {
 			<DropOffCard mission={mission} canResend={permissions.canResend} />
 			<NextStopCard mission={mission} journey={journey} />
 			<MissionRecord mission={deferredMission} />
-			{unconfirmedPickup && isFocused && !isArrivalDismissed && (
+			{unconfirmedPickup && !isArrivalDismissed && (
 				<ArrivalSheet
 					mission={mission}
 					document={unconfirmedPickup}

@@ -35,8 +35,11 @@ export function PaymentReviewScreen({ route }) {
 
 /** Replaces the form and the review, so that going back cannot validate the payment again. */
 function openPayment(navigation, params) {
+	// A notification can leave another mission's form lower in the stack.
+	const isEntryRoute = (route) =>
+		ENTRY_ROUTE_NAMES.includes(route.name) && route.params.missionId === params.missionId;
 	navigation.dispatch((state) => {
-		const earlierRoutes = state.routes.filter(({ name }) => !ENTRY_ROUTE_NAMES.includes(name));
+		const earlierRoutes = state.routes.filter((route) => !isEntryRoute(route));
 		const routes = [...earlierRoutes, { name: "PaymentDetail", params }];
 		return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 	});
