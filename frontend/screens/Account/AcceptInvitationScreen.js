@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { Card } from "../../components/Card.js";
 import { FormField } from "../../components/FormField.js";
 import { Screen } from "../../components/Screen.js";
@@ -13,22 +14,26 @@ import { FormIntroduction } from "./FormIntroduction.js";
 
 /** The route's params are the `{email, code}` of an invitation link, when one opened the screen. */
 export function AcceptInvitationScreen({ route }) {
-	// The key restarts the form when a link arrives while the screen is open.
-	return <InvitationForm key={route.params?.code} {...route.params} />;
-}
-
-function InvitationForm({ email = "", code = "" }) {
+	const link = route.params;
 	const { accountAccess } = useServices();
 	const { showToast } = useToast();
 	const form = useServerForm({
 		schema: codeRedemptionSchema,
-		defaultValues: { email, code, password: "" },
+		defaultValues: { email: "", code: "", password: "", ...link },
 		describeRefusal: describeCodeRefusal,
 		async onSubmit(values) {
 			await accountAccess.acceptInvitation(values);
 			showToast("Welcome to Layby");
 		},
 	});
+	const { reset } = form;
+
+	// A link that arrives while the screen is open leaves the typed password in place.
+	useEffect(() => {
+		if (link) {
+			reset((values) => ({ ...values, ...link }));
+		}
+	}, [link, reset]);
 
 	return (
 		<Screen
@@ -40,7 +45,7 @@ function InvitationForm({ email = "", code = "" }) {
 					icon="people-outline"
 					title="Join your team"
 					message={
-						code
+						link
 							? "Your invitation is filled in. Choose a password to finish."
 							: "Enter the code that you were sent, and choose a password."
 					}

@@ -52,6 +52,17 @@ describe("AcceptInvitationScreen", () => {
 		expect(screen.getByLabelText("Choose a password")).toHaveDisplayValue("a passphrase");
 	});
 
+	test("keeps the typed password when a link fills in the rest", async () => {
+		const phone = await renderWholeApp();
+		await pressControl(phone, "I have an invitation");
+		typeText("Choose a password", "a passphrase");
+
+		await openLink(phone);
+
+		expect(screen.getByLabelText("E-mail that was invited")).toHaveDisplayValue("jo@example.com");
+		expect(screen.getByLabelText("Choose a password")).toHaveDisplayValue("a passphrase");
+	});
+
 	test("tells a signed-in user to sign out first", async () => {
 		await openLink(await renderWholeApp({ isSignedIn: true }));
 
