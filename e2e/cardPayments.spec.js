@@ -2,6 +2,7 @@ import { drawSignature } from "./support/evidence.js";
 import { expect, expectHeading, getButton, test as baseTest } from "./support/fixtures.js";
 import {
 	backdateCardAttempts,
+	openPaymentForm,
 	openPayments,
 	reviewPayment,
 	takePayment,
@@ -11,10 +12,10 @@ const test = baseTest.extend({
 	mission: async ({ seedMission }, provide) =>
 		provide(await seedMission({ status: "in_progress" })),
 
-	/** The technician's phone, on the mission's Payments screen. */
+	/** The technician's phone, on the mission's payment form. */
 	async phone({ company, mission, openApp }, provide) {
 		const phone = await openApp(company.technician);
-		await openPayments(phone.page, mission);
+		await openPaymentForm(phone.page, mission);
 		await provide(phone);
 	},
 });
@@ -170,7 +171,6 @@ test("card payment: it is unavailable offline, with the reason", async ({
 	phone: { page, device },
 }) => {
 	await device.setOnline(false);
-	await getButton(page, "Take a payment").click();
 
 	await expect(page.getByText("Card needs a connection.")).toBeVisible();
 	await expect(page.getByRole("option")).toHaveText(["Choose", "Cash", "Cheque", "Bank transfer"]);

@@ -24,6 +24,7 @@ test("collections: cash taken offline counts, and stays after its mission is tra
 	});
 	const { page, device } = await openApp(company.technician);
 	await openPayments(page, mission);
+	await getButton(page, "Take a payment").click();
 	await device.setOnline(false);
 	await takePayment(page, { amount: "45,50", method: "Cash" });
 	await expectHeading(page, "Payment validated");

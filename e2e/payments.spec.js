@@ -1,6 +1,13 @@
 import { drawSignature } from "./support/evidence.js";
 import { expect, expectHeading, getButton, goBack, openMission, test } from "./support/fixtures.js";
-import { fillPaymentForm, openPayments, reviewPayment, takePayment } from "./support/payments.js";
+import {
+	fillPaymentForm,
+	getPaymentRow,
+	openPaymentForm,
+	openPayments,
+	reviewPayment,
+	takePayment,
+} from "./support/payments.js";
 
 function pollPayments(platform, mission) {
 	return expect.poll(async () => (await platform.getMission(mission.id)).payments);
@@ -34,7 +41,7 @@ test("acceptance 10: a cash payment of 45.00 is validated only once the member h
 }) => {
 	const mission = await seedMission({ status: "in_progress" });
 	const { page } = await openApp(company.technician);
-	await openPayments(page, mission);
+	await openPaymentForm(page, mission);
 	await reviewPayment(page, { amount: "45.00", method: "Cash" });
 
 	await getButton(page, "Validate payment").click();
@@ -57,7 +64,7 @@ test("cash taken offline survives a restart and reaches the platform with its si
 }) => {
 	const mission = await seedMission({ status: "in_progress" });
 	const { page, device } = await openApp(company.technician);
-	await openPayments(page, mission);
+	await openPaymentForm(page, mission);
 	await device.setOnline(false);
 	await takePayment(page, { amount: "45,50", method: "Cash" });
 	await expectHeading(page, "Payment validated");
@@ -74,18 +81,31 @@ test("cash taken offline survives a restart and reaches the platform with its si
 	]);
 });
 
+test("Done after the first payment returns to the mission", async ({
+	company,
+	seedMission,
+	openApp,
+}) => {
+	const mission = await seedMission({ status: "in_progress" });
+	const { page } = await openApp(company.technician);
+	await openPaymentForm(page, mission);
+	await takePayment(page, { method: "Cash" });
+
+	await getButton(page, "Done").click();
+
+	await expect(getPaymentRow(page)).toContainText("£45.00 collected");
+});
+
 test("a draft payment survives a restart", async ({ company, seedMission, openApp }) => {
 	const mission = await seedMission({ status: "in_progress" });
 	const { page } = await openApp(company.technician);
-	await openPayments(page, mission);
-	await getButton(page, "Take a payment").click();
+	await openPaymentForm(page, mission);
 	await fillPaymentForm(page, { amount: "19,99", method: "Cheque", reason: "Fuel" });
 	await goBack(page);
-	await expect(getButton(page, "Continue the draft")).toBeVisible();
+	await expect(getPaymentRow(page)).toContainText("1 to complete");
 
 	await page.reload();
-	await openPayments(page, mission);
-	await getButton(page, "Continue the draft").click();
+	await openPaymentForm(page, mission);
 	await getButton(page, "Review with the member").click();
 
 	await expect(page.getByText("£19.99").filter({ visible: true })).toBeVisible();
@@ -99,7 +119,7 @@ test("changing the amount clears the member's signature", async ({
 }) => {
 	const mission = await seedMission({ status: "in_progress" });
 	const { page } = await openApp(company.technician);
-	await openPayments(page, mission);
+	await openPaymentForm(page, mission);
 	await reviewPayment(page, { amount: "45", method: "Cash" });
 	await drawSignature(page);
 

@@ -11,6 +11,8 @@ import {
 import {
 	backdateCardAttempts,
 	fillPaymentForm,
+	getPaymentRow,
+	openPaymentForm,
 	openPayments,
 	takePayment,
 } from "../support/payments.js";
@@ -21,10 +23,7 @@ const LONG_REASON =
 test("taking cash", async ({ company, seedMission, openApp }) => {
 	const mission = await seedMission({ status: "in_progress" });
 	const { page, device } = await openApp(company.technician);
-	await openPayments(page, mission);
-	await capture(page, "payments-empty");
-
-	await getButton(page, "Take a payment").click();
+	await openPaymentForm(page, mission);
 	await capture(page, "payment-form-blank");
 	await page.getByRole("textbox", { name: "Amount" }).fill("1,250");
 	await getButton(page, "Review with the member").click();
@@ -88,15 +87,14 @@ test("the list", async ({ company, seedMission, openApp }) => {
 test("no terminal", async ({ company, seedMission, openApp }) => {
 	const mission = await seedMission({ status: "in_progress", assignee: company.secondTechnician });
 	const { page } = await openApp(company.secondTechnician);
-	await openPayments(page, mission);
-	await getButton(page, "Take a payment").click();
+	await openPaymentForm(page, mission);
 	await capture(page, "payment-form-no-terminal");
 });
 
 test("the card reader", async ({ company, seedMission, openApp, terminal }) => {
 	const mission = await seedMission({ status: "in_progress" });
 	const { page } = await openApp(company.technician);
-	await openPayments(page, mission);
+	await openPaymentForm(page, mission);
 	await takePayment(page, { amount: "129", method: "Card", reason: "Parts" });
 	await expectHeading(page, "Waiting for the card");
 	await capture(page, "card-waiting");
@@ -122,13 +120,14 @@ test("the card reader", async ({ company, seedMission, openApp, terminal }) => {
 test("an unknown card outcome", async ({ company, database, seedMission, openApp, terminal }) => {
 	const mission = await seedMission({ status: "in_progress" });
 	const { page } = await openApp(company.technician);
-	await openPayments(page, mission);
+	await openPaymentForm(page, mission);
 	await takePayment(page, { amount: "129", method: "Card", reason: "Parts" });
 	await terminal.answerPayment("loseRecord");
 	await backdateCardAttempts(database, company);
 	await expectHeading(page, "Needs an administrator");
 	await capture(page, "card-unknown");
 	await goBack(page);
+	await getPaymentRow(page).click();
 	await capture(page, "payments-blocked");
 
 	const admin = await openApp(company.admin);

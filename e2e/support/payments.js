@@ -1,10 +1,22 @@
 import { drawSignature } from "./evidence.js";
 import { expectHeading, getButton, openMission } from "./fixtures.js";
 
+export function getPaymentRow(page) {
+	return getButton(page, /^\W*Payment/);
+}
+
+/** Opens the list of a mission that has a payment. */
 export async function openPayments(page, mission) {
 	await openMission(page, mission);
-	await getButton(page, /^\W*Payment/).click();
+	await getPaymentRow(page).click();
 	await expectHeading(page, "Payments");
+}
+
+/** Opens the form of a mission that has no payment. */
+export async function openPaymentForm(page, mission) {
+	await openMission(page, mission);
+	await getPaymentRow(page).click();
+	await expectHeading(page, "New payment");
 }
 
 export async function fillPaymentForm(page, { amount = "45.00", method, reason = "Call-out fee" }) {
@@ -13,9 +25,8 @@ export async function fillPaymentForm(page, { amount = "45.00", method, reason =
 	await page.getByRole("textbox", { name: "Reason" }).fill(reason);
 }
 
-/** Goes from the Payments screen to the member's review. */
+/** Goes from the payment form to the member's review. */
 export async function reviewPayment(page, fields) {
-	await getButton(page, "Take a payment").click();
 	await fillPaymentForm(page, fields);
 	await getButton(page, "Review with the member").click();
 	await expectHeading(page, "Check and sign");

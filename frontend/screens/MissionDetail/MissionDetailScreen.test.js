@@ -12,6 +12,7 @@ import { pressControl, queryButton } from "../../jest/formActions.js";
 import { renderApp } from "../../jest/renderApp.js";
 import { renderMissionScreen } from "../../jest/renderMissionScreen.js";
 import { startPhone } from "../../jest/startPhone.js";
+import { takePayment } from "../../jest/takePayment.js";
 import { MissionDetailScreen } from "./MissionDetailScreen.js";
 
 async function renderDetail(record, user) {
@@ -34,6 +35,27 @@ test("leads from a rejected change to the sync queue", async () => {
 	await press("Review");
 
 	expect(openedRoutes).toMatchObject([{ name: "SyncQueue" }]);
+});
+
+test("opens the form for a mission's first payment", async () => {
+	const { press, openedRoutes } = await renderMissionScreen(MissionDetailScreen);
+
+	await press(/^Payment/);
+
+	expect(openedRoutes).toMatchObject([{ name: "PaymentForm" }]);
+});
+
+test("opens the list once the mission has a payment", async () => {
+	const { press, openedRoutes } = await renderMissionScreen(MissionDetailScreen, {
+		async prepare(phone, missionId) {
+			await phone.setOnline(false);
+			await takePayment(phone, missionId);
+		},
+	});
+
+	await press(/^Payment/);
+
+	expect(openedRoutes).toMatchObject([{ name: "Payments" }]);
 });
 
 test("shows a reported problem as the status", async () => {

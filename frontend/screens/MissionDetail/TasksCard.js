@@ -25,6 +25,7 @@ export function TasksCard({ mission, canRecord }) {
 		return null;
 	}
 	const stepEvent = isUnderWay && findStatusEvent(mission, getWorkStatus(mission));
+	const paymentRouteName = mission.payments.length === 0 ? "PaymentForm" : "Payments";
 
 	return (
 		<Card
@@ -46,7 +47,7 @@ export function TasksCard({ mission, canRecord }) {
 						icon="wallet-outline"
 						title="Payment"
 						subtitle={payments.summary}
-						onPress={() => navigation.navigate("Payments", { missionId: mission.id })}
+						onPress={() => navigation.navigate(paymentRouteName, { missionId: mission.id })}
 					/>
 				)}
 			</RowList>
