@@ -38,11 +38,14 @@ export function renderLetterhead(mission, { name, contact }) {
 	</header>`;
 }
 
-function describeOutcome({ type, typeData }) {
+function describeOutcome({ type, typeData, dropOff }) {
 	if (type === "repair") {
 		return typeData.isFixed
 			? "The vehicle was repaired on site."
 			: "The vehicle was attended on site and could not be repaired there.";
+	}
+	if (dropOff) {
+		return `The vehicle was ${type === "tow" ? "towed" : "delivered"} and left at the garage out of hours.`;
 	}
 	return type === "tow"
 		? "The vehicle was towed and handed over to the garage."
