@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../context/ThemeContext.js";
-import { describeError } from "../domain/errors.js";
+import { describeError, describeStorageError } from "../domain/errors.js";
 import { SPACING } from "../theme/tokens.js";
 import { Button } from "./Button.js";
 import { IconTile } from "./IconTile.js";
@@ -37,6 +37,19 @@ export function ErrorState({ error, title = "Couldn’t load this", onRetry, sty
 			message={describeError(error)}
 			action={onRetry && { label: "Try again", icon: "refresh", onPress: onRetry }}
 			style={style}
+		/>
+	);
+}
+
+/** The ErrorState of a query of the phone's database. */
+export function StorageErrorState({ error, title, onRetry }) {
+	return (
+		<EmptyState
+			icon="phone-portrait-outline"
+			tone="warning"
+			title={title}
+			message={describeStorageError(error)}
+			action={{ label: "Try again", icon: "refresh", onPress: onRetry }}
 		/>
 	);
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { EmptyState, ErrorState } from "./EmptyState.js";
+import { EmptyState, StorageErrorState } from "./EmptyState.js";
 import { Screen } from "./Screen.js";
 import { SkeletonCards } from "./Skeleton.js";
 
@@ -9,7 +9,9 @@ export function MissionFallback({ title, isLoading, error, refetch }) {
 	return (
 		<Screen title={title}>
 			{isLoading && <SkeletonCards />}
-			{error && <ErrorState error={error} onRetry={refetch} />}
+			{error && (
+				<StorageErrorState error={error} title="Couldn’t open this mission" onRetry={refetch} />
+			)}
 			{!isLoading && !error && (
 				<EmptyState
 					icon="swap-horizontal"

@@ -87,3 +87,10 @@ export function describeError(error) {
 	const fieldLabel = FIELD_LABELS[error?.fieldErrors?.[0]?.field];
 	return fieldLabel ? `${message} Check the ${fieldLabel}.` : message;
 }
+
+/** Words a failure to read the phone's own data. Reinstalling would delete unsent work. */
+export function describeStorageError(error) {
+	return error.code === "storage_full"
+		? describeError(error)
+		: "Layby can’t read its saved data. If this keeps happening, restart your phone. Don’t reinstall: unsent work would be lost.";
+}

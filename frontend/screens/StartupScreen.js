@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { EmptyState } from "../components/EmptyState.js";
+import { FailureScreen } from "../components/FailureScreen.js";
 import { useServices } from "../context/ServicesContext.js";
 import { useSession } from "../context/SessionContext.js";
 import { useTheme } from "../context/ThemeContext.js";
-import { describeError } from "../domain/errors.js";
+import { describeStorageError } from "../domain/errors.js";
 import { useAction } from "../hooks/useAction.js";
 
 /** Blank for the moment that the stored session takes to open; explains a failure to open it. */
@@ -12,27 +12,21 @@ export function StartupScreen() {
 	const { status, error } = useSession();
 	const restore = useAction(useServices().session.restore);
 
+	if (status !== "failed") {
+		return <View style={[styles.screen, { backgroundColor: colors.background }]} />;
+	}
 	return (
-		<View style={[styles.screen, { backgroundColor: colors.background }]}>
-			{status === "failed" && (
-				<EmptyState
-					icon="lock-closed-outline"
-					tone="warning"
-					title="Layby couldn’t start"
-					message={
-						error.code === "storage_full"
-							? describeError(error)
-							: "This phone didn’t let Layby open its saved data. Nothing was deleted."
-					}
-					action={{
-						label: "Try again",
-						icon: "refresh",
-						isLoading: restore.isRunning,
-						onPress: restore.run,
-					}}
-				/>
-			)}
-		</View>
+		<FailureScreen
+			icon="phone-portrait-outline"
+			title="Layby couldn’t start"
+			message={describeStorageError(error)}
+			action={{
+				label: "Try again",
+				icon: "refresh",
+				isLoading: restore.isRunning,
+				onPress: restore.run,
+			}}
+		/>
 	);
 }
 

@@ -1,4 +1,4 @@
-import { EmptyState, ErrorState } from "../../components/EmptyState.js";
+import { EmptyState, StorageErrorState } from "../../components/EmptyState.js";
 import { ListRow } from "../../components/ListRow.js";
 import { Notice } from "../../components/Notice.js";
 import { RowGroup } from "../../components/RowGroup.js";
@@ -20,7 +20,11 @@ export function CollectionsScreen() {
 function OwnCollections({ period, periodLabel }) {
 	const { data: payments, error, refetch, refreshError } = useOwnCollections(period);
 	if (!payments) {
-		return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards count={2} />;
+		return error ? (
+			<StorageErrorState error={error} title="Couldn’t load your collections" onRetry={refetch} />
+		) : (
+			<SkeletonCards count={2} />
+		);
 	}
 	const notice = refreshError && <LocalFiguresNotice error={refreshError} payments={payments} />;
 	if (payments.length === 0) {

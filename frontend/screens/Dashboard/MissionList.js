@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ErrorState } from "../../components/EmptyState.js";
+import { StorageErrorState } from "../../components/EmptyState.js";
 import { SkeletonCards } from "../../components/Skeleton.js";
 import { useTheme } from "../../context/ThemeContext.js";
 import { useMissionList } from "../../hooks/useMissionList.js";
@@ -36,7 +36,9 @@ export function MissionList({ tab, technician, counts, header, onCreate, onAccep
 
 	function renderPlaceholder() {
 		if (error) {
-			return <ErrorState error={error} title="Couldn’t load your missions" onRetry={refetch} />;
+			return (
+				<StorageErrorState error={error} title="Couldn’t load your missions" onRetry={refetch} />
+			);
 		}
 		return isLoading || !counts ? (
 			<SkeletonCards />

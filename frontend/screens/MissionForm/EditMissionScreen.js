@@ -17,6 +17,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { isEqual } from "../../utils/isEqual.js";
 import { joinDetails } from "../../utils/text.js";
 import { MissionLoader } from "../shared/MissionLoader.js";
+import { ReadOnlyNotice } from "../shared/ReadOnlyNotice.js";
 import { AssigneeField } from "./AssigneeField.js";
 import { MissionSections } from "./MissionSections.js";
 import { useMissionForm } from "./useMissionForm.js";
@@ -38,13 +39,12 @@ export function EditMissionScreen({ route, navigation }) {
 function EditMission({ mission, focusField, onBack }) {
 	const session = useSession();
 	const subtitle = joinDetails(TYPE_LABELS[mission.type].label, mission.reference);
+	const canEdit =
+		Boolean(mission.creationRejection) ||
+		(!mission.isRemoved && getPermissions(mission, session).canEdit);
 	// Decided on opening, so a mission that closes meanwhile does not take the typed text with it.
-	const [canEdit] = useState(
-		() =>
-			Boolean(mission.creationRejection) ||
-			(!mission.isRemoved && getPermissions(mission, session).canEdit),
-	);
-	if (!canEdit) {
+	const [hasForm] = useState(canEdit);
+	if (!hasForm) {
 		return (
 			<Screen title={TITLE} subtitle={subtitle}>
 				<EmptyState
@@ -57,10 +57,18 @@ function EditMission({ mission, focusField, onBack }) {
 			</Screen>
 		);
 	}
-	return <EditMissionForm mission={mission} subtitle={subtitle} focusField={focusField} />;
+	return (
+		<EditMissionForm
+			mission={mission}
+			subtitle={subtitle}
+			focusField={focusField}
+			canSave={canEdit}
+			onBack={onBack}
+		/>
+	);
 }
 
-function EditMissionForm({ mission, subtitle, focusField }) {
+function EditMissionForm({ mission, subtitle, focusField, canSave, onBack }) {
 	const { missions } = useUserServices();
 	const { isDispatcher } = useSession();
 	const { showToast } = useToast();
@@ -96,11 +104,18 @@ function EditMissionForm({ mission, subtitle, focusField }) {
 			subtitle={subtitle}
 			scrollRef={missionForm.scrollRef}
 			footer={
-				<Button
-					label={rejection ? "Save and send again" : "Save changes"}
-					isLoading={saving.isRunning}
-					onPress={saving.run}
-				/>
+				canSave ? (
+					<Button
+						label={rejection ? "Save and send again" : "Save changes"}
+						isLoading={saving.isRunning}
+						onPress={saving.run}
+					/>
+				) : (
+					<>
+						<ReadOnlyNotice mission={mission} />
+						<Button label="Back to the mission" variant="secondary" onPress={onBack} />
+					</>
+				)
 			}
 		>
 			{rejection && (

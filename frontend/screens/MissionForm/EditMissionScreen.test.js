@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getServerInstant } from "../../jest/dispatchSamples.js";
-import { typeText } from "../../jest/formActions.js";
+import { queryButton, typeText } from "../../jest/formActions.js";
 import { renderApp } from "../../jest/renderApp.js";
 import { startPhone } from "../../jest/startPhone.js";
 import { EditMissionScreen } from "./EditMissionScreen.js";
@@ -61,4 +61,15 @@ test("keeps the typed text when the mission is cancelled meanwhile", async () =>
 	await act(phone.settle);
 
 	expect(screen.getByDisplayValue("Blue van")).toBeOnTheScreen();
+});
+
+test("replaces Save with the reason when the mission is cancelled meanwhile", async () => {
+	const missionId = await phone.createMission();
+	await renderApp(phone, EditMissionScreen, { missionId });
+
+	phone.server.updateMission(missionId, { status: "cancelled", closedAt: getServerInstant() });
+	await act(phone.settle);
+
+	expect(screen.getByText(/This mission was cancelled/)).toBeOnTheScreen();
+	expect(queryButton("Save changes")).toBeNull();
 });

@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { EmptyState, ErrorState } from "../../components/EmptyState.js";
+import { EmptyState, StorageErrorState } from "../../components/EmptyState.js";
 import { IconButton } from "../../components/IconButton.js";
 import { Screen } from "../../components/Screen.js";
 import { HeaderBar } from "../../components/ScreenHeader.js";
@@ -83,7 +83,9 @@ export function SearchScreen({ navigation }) {
 
 function SearchMessage({ query: { data, error, refetch } }) {
 	if (error) {
-		return <ErrorState error={error} title="Couldn’t search your missions" onRetry={refetch} />;
+		return (
+			<StorageErrorState error={error} title="Couldn’t search your missions" onRetry={refetch} />
+		);
 	}
 	return toSearchKey(data?.text ?? "") === "" ? (
 		<EmptyState

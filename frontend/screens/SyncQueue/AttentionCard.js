@@ -14,6 +14,9 @@ import { describeItemOwner } from "./queueRows.js";
 export function AttentionCard({ item, onDiscard }) {
 	const navigation = useNavigation();
 	const retry = useAction(useUserServices().queue.retry);
+	const isSuperseded = item.error.code === "superseded";
+	// The card lists every superseded field, so its message does not single out the first.
+	const message = describeError(isSuperseded ? { code: "superseded" } : item.error);
 
 	function getRemedy() {
 		if (item.canCorrect) {
@@ -23,7 +26,7 @@ export function AttentionCard({ item, onDiscard }) {
 			};
 			return { label: "Correct", onPress: () => navigation.navigate("EditMission", parameters) };
 		}
-		const label = item.error.code === "superseded" ? "Use my version" : "Try again";
+		const label = isSuperseded ? "Use my version" : "Try again";
 		return item.canRetry && { label, onPress: () => retry.run(item) };
 	}
 
@@ -36,7 +39,7 @@ export function AttentionCard({ item, onDiscard }) {
 				subtitle={describeItemOwner(item)}
 				style={styles.row}
 			/>
-			<Notice tone="danger" message={describeError(item.error)} />
+			<Notice tone="danger" message={message} />
 			{item.input.length > 0 && (
 				<Card isInset title="What you entered">
 					{item.input.map(({ label, text }) => (

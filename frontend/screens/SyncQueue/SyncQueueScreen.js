@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button.js";
-import { EmptyState, ErrorState } from "../../components/EmptyState.js";
+import { EmptyState, StorageErrorState } from "../../components/EmptyState.js";
 import { Notice } from "../../components/Notice.js";
 import { Screen } from "../../components/Screen.js";
 import { SectionLabel } from "../../components/SectionLabel.js";
@@ -39,7 +39,7 @@ export function SyncQueueScreen() {
 
 	function renderBody() {
 		if (error) {
-			return <ErrorState error={error} onRetry={refetch} />;
+			return <StorageErrorState error={error} title="Couldn’t load the queue" onRetry={refetch} />;
 		}
 		if (!items) {
 			return <SkeletonCards count={2} />;
@@ -70,10 +70,18 @@ export function SyncQueueScreen() {
 	return (
 		<Screen
 			title="Sync queue"
-			subtitle={describeSyncStatus(status, nowMs).label}
-			isScrollable={!items?.length}
+			subtitle={error ? undefined : describeSyncStatus(status, nowMs).label}
+			isScrollable={Boolean(error) || !items?.length}
 			footer={
-				<Button icon="sync" label="Sync now" isLoading={syncNow.isRunning} onPress={syncNow.run} />
+				!error && (
+					<Button
+						icon="sync"
+						label="Sync now"
+						variant={status.attentionCount > 0 ? "secondary" : "primary"}
+						isLoading={syncNow.isRunning}
+						onPress={syncNow.run}
+					/>
+				)
 			}
 		>
 			{renderBody()}

@@ -39,6 +39,16 @@ test("says why Sync now failed", async () => {
 	expect(screen.getByText(/No connection to the server/)).toBeOnTheScreen();
 });
 
+test("does not claim to be synced when the queue is unreadable", async () => {
+	const phone = await startPhone();
+	jest.spyOn(phone.services.queue, "list").mockRejectedValue(new Error("disk I/O error"));
+
+	await renderApp(phone, SyncQueueScreen);
+
+	expect(screen.getByText(/can’t read its saved data/)).toBeOnTheScreen();
+	expect(screen.queryByText(/^Synced/)).toBeNull();
+});
+
 test("opens a rejected creation at the refused field", async () => {
 	const { phone, missionId, openedRoutes } = await renderRejectedCreation();
 	expect(screen.getByText(/Check the plate/)).toBeOnTheScreen();
