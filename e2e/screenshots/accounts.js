@@ -1,6 +1,7 @@
 import {
 	fetchAppLink,
 	fillInvitation,
+	findInvitationUrl,
 	getInput,
 	getOverrideOption,
 	getRow,
@@ -53,6 +54,9 @@ test("signed-out account screens", async ({ company, openApp, inbox, page: mailP
 
 	await mailPage.setContent(message.html);
 	await capture(mailPage, "mail-invitation");
+
+	await mailPage.goto(findInvitationUrl(message));
+	await capture(mailPage, "invitation-page");
 });
 
 test("document e-mail", async ({ seedMission, inbox, page }) => {

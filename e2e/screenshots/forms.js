@@ -91,6 +91,28 @@ test("edit details", async ({ company, openApp, platform, seedMission }) => {
 	await platform.cancelMission(mission.id, "The member drove away");
 	await expect(getButton(page, "Understood")).toBeVisible();
 	await capture(page, "edit-mission-cancelled");
+	await getButton(page, "Understood").click();
+	await capture(page, "edit-mission-after-cancellation");
+});
+
+test("locked edit details", async ({ company, openApp, platform, seedMission }) => {
+	const mission = await seedMission();
+	const { page } = await openApp(company.technician);
+	await openMission(page, mission);
+	// The row outlasts the status by one render, and only a tap in that render reaches this state.
+	await getButton(page, /Edit details/).evaluate((row) => {
+		const observer = new MutationObserver(() => {
+			if (document.body.textContent.includes("Cancelled by the platform")) {
+				observer.disconnect();
+				row.click();
+			}
+		});
+		observer.observe(document.body, { subtree: true, childList: true });
+	});
+	await platform.cancelMission(mission.id, "The member drove away");
+	await getButton(page, "Understood").click();
+	await expect(page.getByText("These details are locked")).toBeVisible();
+	await capture(page, "edit-mission-locked");
 });
 
 test("edit details of a rejected creation", async ({ company, openApp }) => {

@@ -1,4 +1,4 @@
-import { scrollTo } from "../support/capture.js";
+import { savePdf, scrollTo } from "../support/capture.js";
 import {
 	drawSignature,
 	drawWithTool,
@@ -19,11 +19,13 @@ import {
 	fillDropOffForm,
 	getDropOffCard,
 	getDropOffRow,
+	recordDropOff,
 	shareLivePage,
 	SIGNING_SUBJECT,
 	test,
 	waitForLink,
 } from "../support/links.js";
+import { finishMission } from "../support/missionDetail.js";
 
 async function captureGaragePage(page) {
 	await capture(page, "garage-page");
@@ -110,6 +112,18 @@ test("night drop-off", async ({
 		"drop-off-timeline",
 		scrollTo(page.getByText("Garage signed online"), "center"),
 	);
+});
+
+test("report of a drop-off", async ({ company, delivery: { page, mission }, inbox, openLink }) => {
+	await recordDropOff(page);
+	const garagePage = await openLink(await waitForLink(inbox, mission.destination.email));
+	await garagePage.getByLabel("Full name").fill("Pat Calder");
+	await drawSignature(garagePage);
+	await getButton(garagePage, "Confirm signature").click();
+	await expect(page.getByText("Garage signed online")).toBeVisible();
+	await finishMission(page);
+	const message = await inbox.waitForMessage(company.platformEmail, /report/);
+	await savePdf("drop-off-report", await inbox.downloadAttachment(message));
 });
 
 test("member page", async ({ company, seedMission, openApp, openLink }) => {

@@ -7,6 +7,10 @@ export function findCode(message) {
 	return message.text.match(/\b[0-9A-Z]{4}-[0-9A-Z]{4}\b/)[0];
 }
 
+export function findInvitationUrl(message) {
+	return message.text.match(/http\S+\/invitation\?\S+/)[0];
+}
+
 /** Finds a text or password input of the screen or sheet in front. */
 export function getInput(page, label) {
 	return page.getByLabel(label, { exact: true }).and(page.locator("input:visible"));
@@ -35,6 +39,6 @@ export function getOverrideOption(page, moduleLabel, name) {
 
 /** Fetches the web page that an invitation e-mail links to, and returns its link into the app. */
 export async function fetchAppLink(message) {
-	const response = await fetch(message.text.match(/http\S+\/invitation\?\S+/)[0]);
+	const response = await fetch(findInvitationUrl(message));
 	return (await response.text()).match(/href="(layby:[^"]+)"/)[1].replaceAll("&amp;", "&");
 }

@@ -1,6 +1,8 @@
+import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { ROOT_DIRECTORY } from "../../dev/stack/paths.js";
 
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 const LARGE_VIEWPORT = { width: 430, height: 932 };
 const VARIANTS = {
@@ -63,11 +65,17 @@ export async function capture(page, name, { prepare } = {}) {
 			await waitUntilRendered(page);
 		}
 		await page.screenshot({
-			path: path.join(ROOT_DIRECTORY, "screenshots", `${name}.${variantName}.png`),
+			path: path.join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`),
 			animations: "disabled",
 		});
 	}
 	await applyVariant(page, initialVariant);
+}
+
+/** Saves the bytes of `pdf` as screenshots/<name>.pdf. */
+export async function savePdf(name, pdf) {
+	await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+	await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.pdf`), pdf);
 }
 
 /** Returns the options of a `capture` that first scrolls `locator` to `block` of its container. */

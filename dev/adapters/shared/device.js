@@ -30,6 +30,9 @@ export function createDevice(hardware, getRuntime) {
 		/** While true, sockets stay open and deliver nothing in either direction. */
 		setSocketSilent: (isSocketSilent) => hardware.updateSwitches({ isSocketSilent }),
 		setDiskFull: (isDiskFull) => hardware.updateSwitches({ isDiskFull }),
+		/** While true, every SQL statement but COMMIT and ROLLBACK fails. */
+		setDatabaseUnreadable: (isDatabaseUnreadable) =>
+			hardware.updateSwitches({ isDatabaseUnreadable }),
 		/** Makes the phone's clock wrong by `clockOffsetMs`, without firing timers. */
 		setClockOffset: (clockOffsetMs) => hardware.updateSwitches({ clockOffsetMs }),
 

@@ -4,6 +4,7 @@ const DEFAULT_SWITCHES = {
 	isActive: true,
 	isGpsSilent: false,
 	isDiskFull: false,
+	isDatabaseUnreadable: false,
 	isDatabaseAutosaved: true,
 	isMapAvailable: true,
 	clockOffsetMs: 0,

@@ -23,6 +23,9 @@ export function createSqliteConnection({ database, switches, persist, statementC
 		}
 		const isBegin = BEGIN_PATTERN.test(sql);
 		const isEnd = END_PATTERN.test(sql);
+		if (switches.isDatabaseUnreadable && !isEnd) {
+			throw new Error("disk I/O error: the isDatabaseUnreadable switch is on");
+		}
 		if (!isBegin && !isEnd && !READ_PATTERN.test(sql)) {
 			assertDiskHasSpace(switches);
 			hasUnsavedWrites = true;
