@@ -9,6 +9,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 
 	"layby/internal/company"
 	"layby/internal/link"
@@ -18,8 +19,9 @@ import (
 	"layby/internal/worker"
 )
 
-// maxAttachmentsInMemory bounds memory while a backlog drains, since each attachment is read whole.
-const maxAttachmentsInMemory = 4
+// maxAttachmentBytes bounds memory while a backlog drains, since each attachment is read whole. It
+// holds four of the largest PDFs.
+const maxAttachmentBytes = 60 << 20
 
 var (
 	typeLabels = map[mission.Type]string{
@@ -35,14 +37,14 @@ type Mailer struct {
 	files           *missionfile.Catalog
 	links           *link.Store
 	sender          *mail.Sender
-	attachmentSlots chan struct{}
+	attachmentBytes *semaphore.Weighted
 }
 
 // NewMailer returns a mailer, having registered its job handlers and its mission observers.
 func NewMailer(companies *company.Store, missions *mission.Store, files *missionfile.Catalog, links *link.Store, sender *mail.Sender, jobs *worker.Worker) *Mailer {
 	mailer := &Mailer{
 		companies: companies, missions: missions, files: files, links: links, sender: sender,
-		attachmentSlots: make(chan struct{}, maxAttachmentsInMemory),
+		attachmentBytes: semaphore.NewWeighted(maxAttachmentBytes),
 	}
 	mail.HandleJobs(jobs, DocumentJobKind, mailer.sendDocument)
 	mail.HandleJobs(jobs, paperFormJobKind, mailer.sendPaperForm)
@@ -111,17 +113,15 @@ func (s subject) createMessage(attempt worker.Attempt, heading string) mail.Mess
 
 // sendWithFile attaches a stored file, named after fileNamePrefix and the mission's reference.
 func (m *Mailer) sendWithFile(ctx context.Context, about subject, message mail.Message, remoteKey, fileNamePrefix string) error {
-	select {
-	case m.attachmentSlots <- struct{}{}:
-		defer func() { <-m.attachmentSlots }()
-	case <-ctx.Done():
-		return ctx.Err()
-	}
-
 	file, err := m.files.Get(ctx, about.CompanyID, remoteKey)
 	if err != nil {
 		return err
 	}
+	if err := m.attachmentBytes.Acquire(ctx, file.Size); err != nil {
+		return err
+	}
+	defer m.attachmentBytes.Release(file.Size)
+
 	reader, err := m.files.OpenReader(ctx, file)
 	if err != nil {
 		return err
