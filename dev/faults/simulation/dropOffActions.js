@@ -26,6 +26,16 @@ export function listLinkMessages({ stack, company }, pathPrefix) {
 		.filter(({ linkPath }) => linkPath?.startsWith(pathPrefix));
 }
 
+async function waitForSigningLinks({ ledger, company, hasOutages }) {
+	if (ledger.listWrites("dropOff").length > 0 && !hasOutages) {
+		await waitUntil(
+			"the signing links are sent",
+			() => company.hasRunDueJobs("mail."),
+			JOB_TIMEOUT_MS,
+		);
+	}
+}
+
 async function submitSignature({ stack, ledger }, { recipient, linkPath }) {
 	const signerName = `Mechanic ${ledger.createUniqueNumber()}`;
 	const requests = ["dropOff", "signingLink"].flatMap(ledger.listWrites);
@@ -43,12 +53,17 @@ async function submitSignature({ stack, ledger }, { recipient, linkPath }) {
 
 export const DROP_OFF_ACTIONS = {
 	resendSigningLink: {
-		weight: 4,
+		weight: 10,
 		isOffered: (mission, permissions) =>
 			permissions.canResend && getDropOffStage(mission) === "waiting",
-		run(context) {
+		async run(context) {
 			const { ledger, phone, services, mission, pick } = context;
-			const email = pick([createEmail(context), mission.dropOff.delivery.recipient]);
+			await waitForSigningLinks(context);
+			const email = pick([
+				createEmail(context),
+				createEmail(context),
+				mission.dropOff.delivery.recipient,
+			]);
 			return ledger.recordWrite({ kind: "signingLink", phone, missionId: mission.id, email }, () =>
 				services.links.resendSigningLink(mission.id, email),
 			);
@@ -60,14 +75,8 @@ export const GARAGE_ACTIONS = {
 	signThroughLink: {
 		weight: 6,
 		async run(context) {
-			const { ledger, company, hasOutages, pick } = context;
-			if (ledger.listWrites("dropOff").length > 0 && !hasOutages) {
-				await waitUntil(
-					"the signing links are sent",
-					() => company.hasRunDueJobs("mail."),
-					JOB_TIMEOUT_MS,
-				);
-			}
+			const { pick } = context;
+			await waitForSigningLinks(context);
 			const message = pick(listLinkMessages(context, "/sign/"));
 			if (message) {
 				// The garage may tap twice.

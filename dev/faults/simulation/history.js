@@ -61,6 +61,24 @@ const step = fc.record(
 	{ noNullPrototype: true },
 );
 
+// Few histories would reach a delivery, and so a drop-off, without these moves at their start.
+const openingMove = choiceList.map((choices) => ({
+	action: "moveForward",
+	phoneIndex: 0,
+	choices,
+	faults: [],
+	isOverlapped: false,
+}));
+
+const openingMoves = fc.oneof(
+	{ arbitrary: fc.constant([]), weight: 3 },
+	{ arbitrary: fc.array(openingMove, { minLength: 3, maxLength: 4 }), weight: 1 },
+);
+
+const steps = fc
+	.tuple(openingMoves, fc.array(step, { maxLength: 60, size: "max" }))
+	.map((parts) => parts.flat());
+
 export const history = fc.record(
 	{
 		thirdPhone: chooseByWeight([
@@ -72,7 +90,7 @@ export const history = fc.record(
 			[true, 1],
 		]),
 		choices: choiceList,
-		steps: fc.array(step, { maxLength: 60, size: "max" }),
+		steps,
 	},
 	{ noNullPrototype: true },
 );

@@ -1,7 +1,7 @@
 import { COMPLETE_TYPE_DATA } from "../../seed/samples.js";
 import { getUpload } from "../../../frontend/database/uploads.js";
 import { findUnconfirmedPickup } from "../../../frontend/domain/documents.js";
-import { canRecordDropOff } from "../../../frontend/domain/dropOff.js";
+import { canRecordDropOff, getDropOffStage } from "../../../frontend/domain/dropOff.js";
 import { canCreateTow } from "../../../frontend/domain/linkedTow.js";
 import { countMissingPhotos, getMissingSigners } from "../../../frontend/domain/media.js";
 import { getAllowedStatuses, getWorkStatus } from "../../../frontend/domain/status.js";
@@ -129,6 +129,10 @@ export const MISSION_ACTIONS = {
 		isOffered: (mission, permissions) => permissions.canMove,
 		async run(context) {
 			let { mission } = context;
+			// The technician mostly waits for the garage, and seldom goes back for a signature.
+			if (getDropOffStage(mission) === "waiting" && context.pick([false, true, true, true])) {
+				return;
+			}
 			for (
 				let count = context.pick([1, 1, 2, 3]);
 				count > 0 && hasNextStatus(mission);
