@@ -38,10 +38,10 @@ export const files = {
 	readBase64: async (uri) => openFile(uri).base64(),
 
 	// Android streams straight into the destination, so a failure would leave a partial file there.
-	download: withStorageErrors(async (url, headers, path) => {
+	download: withStorageErrors(async (url, headers, path, signal) => {
 		const temporaryUri = Paths.join(Paths.cache, randomUUID());
 		try {
-			await File.downloadFileAsync(url, new File(temporaryUri), { headers });
+			await File.downloadFileAsync(url, new File(temporaryUri), { headers, signal });
 			await storeFile(temporaryUri, path);
 		} finally {
 			removeUri(temporaryUri);

@@ -52,6 +52,13 @@ test("resolves a path against the current documents directory", async () => {
 	expect(part).toEqual({ uri: "file:///moved/front.jpg", name: "front.jpg", type: "image/jpeg" });
 });
 
+test("hands the abort signal to the native download", async () => {
+	failDownloadHalfway("Cancelled");
+	const { signal } = new AbortController();
+	await files.download("https://api.example/files/1", {}, "front.jpg", signal).catch(() => {});
+	expect(File.downloadFileAsync.mock.lastCall[2].signal).toBe(signal);
+});
+
 test("leaves no partial file after a failed download", async () => {
 	failDownloadHalfway("Connection reset");
 	await expect(files.download("https://api.example/files/1", {}, "front.jpg")).rejects.toThrow(

@@ -7,12 +7,12 @@ const FILE_SIGNATURES = ["/9j/", "iVBORw0KGg", "JVBERi"];
  * Streams a stored file to `path`. A response that is not such a file, such as a captive portal's
  * page, counts as no connection and is not kept, since nothing downloads an existing file again.
  */
-export async function downloadFile({ adapters, getToken }, remoteKey, path) {
+export async function downloadFile({ adapters, getToken, signal }, remoteKey, path) {
 	const { apiUrl, files, createUuid } = adapters;
 	const url = `${apiUrl}/files/${encodeURIComponent(remoteKey)}`;
 	const uncheckedPath = `${path}.${createUuid()}`;
 	try {
-		await files.download(url, { Authorization: `Bearer ${getToken()}` }, uncheckedPath);
+		await files.download(url, { Authorization: `Bearer ${getToken()}` }, uncheckedPath, signal);
 		const uri = await files.getUri(uncheckedPath);
 		const content = await files.readBase64(uri);
 		if (!FILE_SIGNATURES.some((signature) => content.startsWith(signature))) {

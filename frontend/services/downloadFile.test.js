@@ -22,3 +22,17 @@ test("keeps no file when a captive portal answers the download", async () => {
 	await expect(download).rejects.toMatchObject({ code: "network_unreachable" });
 	expect(await options.adapters.files.list("mission")).toEqual([]);
 });
+
+test("ends a stalled download when the session ends", async () => {
+	const session = new AbortController();
+	const httpAdapter = ({ signal }) =>
+		new Promise((_resolve, reject) => signal?.addEventListener("abort", reject));
+	const { adapters } = createMemoryAdapters({ httpAdapter });
+	const options = { adapters, getToken: () => "token", signal: session.signal };
+	const download = downloadFile(options, "key", "mission/report.pdf");
+	await new Promise(setImmediate);
+
+	session.abort();
+
+	await expect(download).rejects.toMatchObject({ code: "network_unreachable" });
+});

@@ -86,7 +86,8 @@ export function createFileSystem({ hardware, uris, downloadBlob }) {
 		},
 		removeTemporary: async (uri) => revokeUri(uri),
 		readBase64: async (uri) => encodeBase64(readBlob(uri)),
-		download: async (url, headers, path) => writeDocument(path, await downloadBlob(url, headers)),
+		download: async (url, headers, path, signal) =>
+			writeDocument(path, await downloadBlob(url, headers, signal)),
 		async getUploadPart(path, { name, type }) {
 			return new File([readBlob(await files.getUri(path))], name, { type });
 		},

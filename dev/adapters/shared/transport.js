@@ -30,8 +30,8 @@ export function createTransport({ hardware, networkEvents, sendRequest, connectS
 			socket.addEventListener("close", () => sockets.delete(socket));
 			return socket;
 		},
-		async downloadBlob(url, headers) {
-			const options = { headers, adapter: httpAdapter, responseType: "arraybuffer" };
+		async downloadBlob(url, headers, signal) {
+			const options = { headers, signal, adapter: httpAdapter, responseType: "arraybuffer" };
 			const response = await axios.get(url, options);
 			return new Blob([response.data], { type: response.headers["content-type"] });
 		},
